@@ -1,0 +1,100 @@
+// A real OPC UA server on loopback. It runs as the child of opcUaServer.js, which sends it
+// `{ requestId, command, payload }` messages and gets `{ requestId, error }` back.
+import path from 'node:path';
+import {
+  coerceNodeId,
+  DataType,
+  LogLevel,
+  MessageSecurityMode,
+  OPCUACertificateManager,
+  OPCUAServer,
+  setLogLevel,
+  StatusCodes,
+  VariantArrayType,
+} from 'node-opcua';
+
+const DATA_TYPES_BY_TYPEOF = {
+  number: 'Double',
+  string: 'String',
+  boolean: 'Boolean',
+  bigint: 'Int64',
+};
+
+let server;
+
+async function startServer(options) {
+  const { port, pkiDirectory, users, securityModes, maxNodesPerRead, namespaceUris } = options;
+  const createCertificateManager = (name) =>
+    new OPCUACertificateManager({
+      rootFolder: path.join(pkiDirectory, name),
+      automaticallyAcceptUnknownCertificate: options.trustsClients ?? true,
+    });
+  server = new OPCUAServer({
+    host: '127.0.0.1',
+    hostname: '127.0.0.1',
+    port,
+    serverCertificateManager: createCertificateManager('server'),
+    userCertificateManager: createCertificateManager('users'),
+    securityModes: securityModes?.map((mode) => MessageSecurityMode[mode]),
+    allowAnonymous: !users,
+    userManager: { isValidUser: (name, password) => users?.[name] === password },
+    serverCapabilities: { maxSessions: 100, operationLimits: { maxNodesPerRead } },
+  });
+  await server.initialize();
+  namespaceUris.forEach((uri) => server.engine.addressSpace.registerNamespace(uri));
+  setVariables(options.variables);
+  await server.start();
+}
+
+function createVariant({ value, dataType = DATA_TYPES_BY_TYPEOF[typeof value] ?? 'Null' }) {
+  const arrayType = Array.isArray(value) ? VariantArrayType.Array : VariantArrayType.Scalar;
+  const splitWords = () => [value >> 32n, value].map((word) => Number(BigInt.asUintN(32, word)));
+  return {
+    dataType: DataType[dataType],
+    arrayType,
+    value: typeof value === 'bigint' ? splitWords() : value,
+  };
+}
+
+function findOrAddNode(address) {
+  const { addressSpace } = server.engine;
+  const nodeId = coerceNodeId(address, { namespaceArray: getNamespaceUris() });
+  return (
+    addressSpace.findNode(nodeId) ??
+    addressSpace.getNamespace(nodeId.namespace).addVariable({
+      nodeId,
+      browseName: { name: address, namespaceIndex: nodeId.namespace },
+      dataType: 'BaseDataType',
+      valueRank: -2, // Scalar or array.
+      accessLevel: 'CurrentRead',
+    })
+  );
+}
+
+function getNamespaceUris() {
+  return server.engine.addressSpace.getNamespaceArray().map(({ namespaceUri }) => namespaceUri);
+}
+
+function setVariables(variables) {
+  for (const variable of variables) {
+    const { address, status = 'Good', sourceTime } = variable;
+    findOrAddNode(address).setValueFromSource(
+      createVariant(variable),
+      StatusCodes[status],
+      sourceTime && new Date(sourceTime),
+    );
+  }
+}
+
+const COMMANDS = { startServer, setVariables };
+
+setLogLevel(LogLevel.Error);
+process.on('disconnect', () => process.exit());
+process.on('message', async ({ requestId, command, payload }) => {
+  try {
+    await COMMANDS[command](payload);
+    process.send({ requestId });
+  } catch (error) {
+    process.send({ requestId, error });
+  }
+});
