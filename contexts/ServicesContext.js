@@ -1,0 +1,8 @@
+// Provides the services that the entry point handed in.
+import { createContext, useContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+export function useServices() {
+  return useContext(ServicesContext);
+}

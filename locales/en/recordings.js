@@ -1,0 +1,3 @@
+export default {
+  recordings: { title: 'Recordings' },
+};

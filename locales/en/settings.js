@@ -1,0 +1,3 @@
+export default {
+  settings: { title: 'Settings', demoMode: 'Demo mode' },
+};
