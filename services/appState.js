@@ -1,0 +1,10 @@
+// Whether the app is 'active', 'inactive' (an iOS interruption) or in the 'background'.
+import { AppState } from 'react-native';
+
+export const appState = {
+  getState: () => AppState.currentState,
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
+};
