@@ -1,0 +1,49 @@
+// Creates the Redux store. Thunks receive the handed-in services as their third argument.
+import { configureStore } from '@reduxjs/toolkit';
+import { accessGuard } from './access';
+import { capturesReducer } from './captures';
+import { connectionStatusReducer } from './connectionStatus';
+import { createDiagnosticsMiddleware } from './diagnostics';
+import { favouritesReducer } from './favourites';
+import { createOrphanCleanup } from './orphanCleanup';
+import { loadPersistence } from './persistence';
+import { roleReducer } from './role';
+import { saveStatusReducer } from './saveStatus';
+import { settingsReducer } from './settings';
+import { workspacesReducer } from './workspaces';
+
+/** Rejects when the stored state cannot be read. No store exists then, so nothing can overwrite it. */
+export async function loadStore(services) {
+  const persistence = await loadPersistence(services, {
+    captures: capturesReducer,
+    favourites: favouritesReducer,
+    role: roleReducer,
+    settings: settingsReducer,
+    workspaces: workspacesReducer,
+  });
+
+  const store = configureStore({
+    reducer: {
+      ...persistence.reducers,
+      connectionStatus: connectionStatusReducer,
+      saveStatus: saveStatusReducer,
+      // No action changes the demo, and it is never stored.
+      demoWorkspace: () => services.demo?.workspace ?? null,
+    },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both checks walk the whole state on every action, which takes seconds with 30,000 points.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(
+        accessGuard,
+        persistence.middleware,
+        createOrphanCleanup(services),
+        createDiagnosticsMiddleware(services),
+      ),
+  });
+
+  await persistence.attachStore(store);
+  return store;
+}
