@@ -8,8 +8,8 @@ const SHARED_DIRECTORIES = ['utils', 'constants', 'locales'];
 
 // The directories that each directory may import. See docs/architecture.md.
 const ALLOWED_IMPORTS = {
-  'index.js': ['services'],
-  'start.js': ['app', 'contexts', 'store', 'live', ...SHARED_DIRECTORIES],
+  'index.js': ['start.js', 'services'],
+  'start.js': ['app', 'screens', 'contexts', 'store', 'live', ...SHARED_DIRECTORIES],
   app: ['screens', 'components', 'hooks', 'contexts', ...SHARED_DIRECTORIES],
   screens: ['components', 'hooks', 'contexts', 'store', ...SHARED_DIRECTORIES],
   components: ['contexts', ...SHARED_DIRECTORIES],

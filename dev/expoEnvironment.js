@@ -1,0 +1,6 @@
+// Lets the Expo CLI run with no internet and no terminal.
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};

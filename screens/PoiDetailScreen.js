@@ -1,0 +1,17 @@
+// POI Detail for the POI that the route names.
+import { useLocalSearchParams } from 'expo-router';
+import { useSelector } from 'react-redux';
+import { t } from '../locales';
+import { selectPoi } from '../store/selectors';
+import NotFoundScreen from './NotFoundScreen';
+import PoiDetailContent from './poiDetail/PoiDetailContent';
+
+export default function PoiDetailScreen() {
+  const { id } = useLocalSearchParams();
+  const poi = useSelector((state) => selectPoi(state, id));
+  if (!poi)
+    return (
+      <NotFoundScreen title={t('poiDetail.notFoundTitle')} message={t('poiDetail.notFound')} />
+    );
+  return <PoiDetailContent key={poi.id} poi={poi} />;
+}

@@ -1,0 +1,4 @@
+// Installs the mocks that the native libraries ship.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
