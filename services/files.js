@@ -34,6 +34,13 @@ export const files = {
   async readBytes(path) {
     return getFile(path).bytes();
   },
+  async getUriSizeBytes(uri) {
+    return new File(uri).size;
+  },
+  /** Reads a `file:` or `content:` URI outside app storage. */
+  async readUriBytes(uri) {
+    return new File(uri).bytes();
+  },
   /** `content` is a string or a Uint8Array. The write is not atomic. */
   async writeFile(path, content) {
     prepareFile(path).write(content);

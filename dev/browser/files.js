@@ -34,9 +34,17 @@ async function deleteFile(path) {
   revokeObjectUrl(path);
 }
 
-async function copyFromUri(uri, path) {
+async function fetchBlob(uri) {
   const response = await fetch(uri);
-  await writeFile(path, await response.blob());
+  return response.blob();
+}
+
+async function convertToBytes(blob) {
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+async function copyFromUri(uri, path) {
+  await writeFile(path, await fetchBlob(uri));
 }
 
 export const files = {
@@ -46,7 +54,9 @@ export const files = {
   hasFile: async (path) => (await get(path, blobStore)) !== undefined,
   getSizeBytes: async (path) => (await readBlob(path)).size,
   readText: async (path) => (await readBlob(path)).text(),
-  readBytes: async (path) => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
+  readBytes: async (path) => convertToBytes(await readBlob(path)),
+  getUriSizeBytes: async (uri) => (await fetchBlob(uri)).size,
+  readUriBytes: async (uri) => convertToBytes(await fetchBlob(uri)),
   async getUri(path) {
     if (!objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(await readBlob(path)));
     return objectUrls.get(path);

@@ -1,3 +1,37 @@
 export default {
-  settings: { title: 'Settings', demoMode: 'Demo mode' },
+  settings: {
+    title: 'Settings',
+    demoMode: 'Demo mode',
+    configuration: 'Configuration',
+    connections: 'Connections',
+    connectionsHint: 'Gateway addresses and keys',
+    codeSheet: 'Code Sheet',
+    codeSheetHint: 'Print labels for your equipment',
+    sampleCodes: 'Sample codes',
+    sampleCodesHint: 'Codes to scan in the demo',
+    importHint: 'Open a .vds or .json file',
+  },
+  import: {
+    title: 'Import',
+    chooseFile: 'Choose file',
+    confirm: 'Import',
+  },
+  workspaceFile: {
+    empty: 'The file is empty.',
+    tooLarge: 'The file is larger than %{max} MB, the limit for a workspace.',
+    notWorkspace:
+      'This is not a Sightglass workspace. Other programs also use the .vds ending, for example for 3D models.',
+    badJson: 'The file is cut short or is not valid JSON (%{detail}).',
+    newerVersion: 'The file is from a newer version of Sightglass; update the app to open it',
+    badVersion: 'The version must be %{version}',
+    notList: 'This must be a list in [square brackets]',
+    notObject: 'This must be a group of fields in {curly brackets}',
+    notUuid: 'This must be a UUID, such as 3f2b8c1e-7a45-4d09-9c3e-5b6a7d8e9f01',
+    demoId: 'This id belongs to the demo; use another UUID',
+    unknownField: 'There is no such field; check its spelling against: %{fields}',
+    repeatedId: 'The id “%{id}” is used earlier in the file',
+    repeatedCode: 'An earlier POI in the file has the code “%{code}”',
+    unknownConnection: 'No connection in the file has the id “%{id}”',
+    unknownDataPoint: 'No data point of this POI has the id “%{id}”',
+  },
 };

@@ -22,6 +22,8 @@ export function createFakeFiles() {
     getFreeBytes: async () => 10 * 1024 ** 3,
     readText: async (path) => readBuffer(path).toString(),
     readBytes: async (path) => new Uint8Array(readBuffer(path)),
+    getUriSizeBytes: async (uri) => readBuffer(uri).length,
+    readUriBytes: async (uri) => new Uint8Array(readBuffer(uri)),
     writeFile: async (path, content) => void contents.set(path, Buffer.from(content)),
     copyFromUri: async (uri, path) => void contents.set(path, readBuffer(uri)),
     deleteFile: async (path) => void contents.delete(path),

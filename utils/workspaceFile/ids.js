@@ -1,0 +1,41 @@
+// Stable UUIDs for the records of a workspace file: the same file gives the same ids on every phone.
+import { parse as parseUuid, v5 as createNameBasedUuid, validate as isUuid } from 'uuid';
+import { t } from '../../locales';
+import { WorkspaceFileError } from './WorkspaceFileError';
+
+// Changing this value would make every hand-written file look new to Merge.
+const NAMESPACE = parseUuid('c1b0f7de-52a4-4b6e-9d38-7e15a0c4f263');
+
+export function deriveId(workspaceId, name) {
+  return createNameBasedUuid(new TextEncoder().encode(`${workspaceId} ${name}`), NAMESPACE);
+}
+
+export function createIdRegistry(workspaceId) {
+  const assignedIds = new Set();
+  const occurrenceCounts = new Map();
+
+  /** Returns the UUID that `fileId`, an id as the file spells it, stands for. */
+  function resolveId(recordType, fileId) {
+    return isUuid(fileId) ? fileId.toLowerCase() : deriveId(workspaceId, `${recordType} ${fileId}`);
+  }
+
+  // Unlike a list index, a natural key still names the same record after the file is reordered.
+  function deriveMissingId(recordType, naturalKey) {
+    const name = `${recordType} ${naturalKey}`;
+    const occurrence = occurrenceCounts.get(name) ?? 0;
+    occurrenceCounts.set(name, occurrence + 1);
+    return deriveId(workspaceId, `${occurrence} ${name}`);
+  }
+
+  /** Returns the UUID of the record at `path`, from `fileId` or else from `naturalKey`. */
+  function assignId(recordType, fileId, naturalKey, path) {
+    const id = fileId ? resolveId(recordType, fileId) : deriveMissingId(recordType, naturalKey);
+    if (assignedIds.has(id)) {
+      throw new WorkspaceFileError(t('workspaceFile.repeatedId', { id: fileId }), [...path, 'id']);
+    }
+    assignedIds.add(id);
+    return id;
+  }
+
+  return { assignId, resolveId };
+}
