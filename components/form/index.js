@@ -1,0 +1,7 @@
+export { buildOptions } from './buildOptions';
+export { CheckboxRow } from './CheckboxRow';
+export { FieldRow } from './FieldRow';
+export { FormPicker } from './FormPicker';
+export { FormSection } from './FormSection';
+export { FormTextField } from './FormTextField';
+export * from './inputProps';
