@@ -1,7 +1,6 @@
 // One-off reads behind "Test" and "Test read".
 import { READ_TIMEOUT_MS } from '../constants/timing';
 import { ReadError } from '../utils/ReadError';
-import { describeReadError } from '../utils/readProblems';
 import { assertCanEdit } from './access';
 import { resolveDraftKey } from './connections';
 import { setConnectionStatus } from './connectionStatus';
@@ -30,7 +29,7 @@ export function readOnce(draft, items = []) {
       const key = await dispatch(resolveDraftKey(draft));
       return { status: 'ok', readings: await readWithTimeout(services, { ...draft, key }, items) };
     } catch (error) {
-      const message = error instanceof ReadError ? describeReadError(error) : error.message;
+      const message = error instanceof ReadError ? error.message || error.code : error.message;
       return { status: 'failed', code: error.code, message };
     }
   };

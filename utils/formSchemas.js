@@ -11,7 +11,10 @@ const PRINTABLE_ASCII = /^[ -~]+$/;
 
 export const connectionFormSchema = connectionSchema.safeExtend({
   key: makeOptional(
-    createTextSchema(MAX_KEY_LENGTH).regex(PRINTABLE_ASCII, t('validation.badKey')),
+    createTextSchema(MAX_KEY_LENGTH).refine(
+      (key) => PRINTABLE_ASCII.test(key),
+      t('validation.badKey'),
+    ),
   ),
   isKeyRemoved: z.boolean(),
 });

@@ -5,6 +5,7 @@ import {
   CHART_KINDS,
   DEFAULT_DECIMALS,
   DEFAULT_POLL_SECONDS,
+  DEFAULT_WINDOW_MINUTES,
   MAX_CHART_POINTS,
   MAX_CODE_LENGTH,
   MAX_DECIMALS,
@@ -18,7 +19,7 @@ import {
   RESOURCE_KINDS,
 } from '../constants/model';
 import { t } from '../locales';
-import { isHttpUrl, normalizeBaseUrl } from './urls';
+import { cleanResourceValue, findResourceValueError } from './resourceLinks';
 import {
   createEnumSchema,
   createIntegerSchema,
@@ -27,6 +28,7 @@ import {
   makeOptional,
   makeRequired,
 } from './schemaFields';
+import { cleanTypedBaseUrl, hasCredentialsOrQuery, isHttpUrl, normalizeBaseUrl } from './urls';
 
 export const nameSchema = makeRequired(createTextSchema(MAX_NAME_LENGTH));
 export const idSchema = makeRequired(createTextSchema(MAX_CODE_LENGTH));
@@ -36,7 +38,9 @@ export const connectionSchema = z.object({
   name: nameSchema,
   baseUrl: makeRequired(
     createTextSchema(MAX_TEXT_LENGTH)
-      .refine(isHttpUrl, t('validation.badBaseUrl'))
+      .transform(cleanTypedBaseUrl)
+      .refine(isHttpUrl, { error: t('validation.badBaseUrl'), abort: true })
+      .refine((url) => !hasCredentialsOrQuery(url), t('validation.baseUrlExtras'))
       .transform(normalizeBaseUrl),
   ),
   protocol: makeRequired(createEnumSchema(PROTOCOLS)),
@@ -68,18 +72,28 @@ export const dataPointSchema = z
 
 const pointCountMessage = t('validation.chartPointCount', { max: MAX_CHART_POINTS });
 
-export const chartSchema = z.object({
-  kind: makeRequired(createEnumSchema(CHART_KINDS)),
-  title: nameSchema,
-  pointIds: z
-    .array(idSchema, pointCountMessage)
-    .min(1, pointCountMessage)
-    .max(MAX_CHART_POINTS, pointCountMessage),
-  windowMinutes: makeOptional(createIntegerSchema(1, MAX_WINDOW_MINUTES)),
-});
+export const chartSchema = z
+  .object({
+    kind: makeRequired(createEnumSchema(CHART_KINDS)),
+    title: nameSchema,
+    pointIds: z
+      .array(idSchema, pointCountMessage)
+      .min(1, pointCountMessage)
+      .max(MAX_CHART_POINTS, pointCountMessage),
+    windowMinutes: makeOptional(createIntegerSchema(1, MAX_WINDOW_MINUTES)),
+  })
+  .overwrite(({ windowMinutes = DEFAULT_WINDOW_MINUTES, ...chart }) =>
+    chart.kind === 'trend' ? { ...chart, windowMinutes } : chart,
+  );
 
-export const resourceSchema = z.object({
-  kind: makeRequired(createEnumSchema(RESOURCE_KINDS)),
-  label: nameSchema,
-  value: makeRequired(createTextSchema(MAX_TEXT_LENGTH)),
-});
+export const resourceSchema = z
+  .object({
+    kind: makeRequired(createEnumSchema(RESOURCE_KINDS)),
+    label: nameSchema,
+    value: makeRequired(createTextSchema(MAX_TEXT_LENGTH)),
+  })
+  .overwrite((resource) => ({ ...resource, value: cleanResourceValue(resource) }))
+  .superRefine((resource, context) => {
+    const message = findResourceValueError(resource);
+    if (message) context.addIssue({ code: 'custom', path: ['value'], message });
+  });

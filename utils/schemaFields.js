@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { t } from '../locales';
 
-const DECIMAL_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+const DECIMAL_NUMBER = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 // "1,500" is 1500 with a grouping comma and 1.5 with a decimal comma.
 const AMBIGUOUS_NUMBER = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -28,6 +28,10 @@ function parseNumber(input, context) {
   return DECIMAL_NUMBER.test(text) ? Number(decimal) : text;
 }
 
+function simplifyName(name) {
+  return name.toLowerCase().replace(/[\s_-]/g, '');
+}
+
 export function makeRequired(schema) {
   return z.preprocess(normalizeInput, schema);
 }
@@ -43,11 +47,15 @@ export function makeOptional(schema, defaultValue) {
     : optionalSchema.prefault(defaultValue);
 }
 
+/** Also takes a safe integer, as its digits: spreadsheet tools write ids and barcodes as numbers. */
 export function createTextSchema(maxLength) {
-  return z
-    .string(createTypeError(t('validation.notText')))
-    .max(maxLength, t('validation.tooLong', { max: maxLength }))
-    .refine((text) => !text.includes(REPLACEMENT_CHARACTER), t('validation.badEncoding'));
+  return z.preprocess(
+    (input) => (Number.isSafeInteger(input) ? String(input) : input),
+    z
+      .string(createTypeError(t('validation.notText')))
+      .max(maxLength, { error: t('validation.tooLong', { max: maxLength }), abort: true })
+      .refine((text) => !text.includes(REPLACEMENT_CHARACTER), t('validation.badEncoding')),
+  );
 }
 
 export function createNumberSchema() {
@@ -61,12 +69,9 @@ export function createIntegerSchema(min, max) {
 
 /** Matches `options` whatever the letter case, spaces, hyphens or underscores. */
 export function createEnumSchema(options) {
-  const simplifyName = (name) =>
-    String(name)
-      .toLowerCase()
-      .replace(/[\s_-]/g, '');
+  const optionsByName = new Map(options.map((option) => [simplifyName(option), option]));
   const findOption = (input) =>
-    options.find((option) => simplifyName(option) === simplifyName(input)) ?? input;
+    typeof input === 'string' ? (optionsByName.get(simplifyName(input)) ?? input) : input;
   const message = t('validation.notOneOf', { options: options.join(', ') });
   return z.preprocess(findOption, z.enum(options, createTypeError(message)));
 }

@@ -55,6 +55,7 @@ export default {
     lowNotBelowHigh: 'The low limit must be below the high limit',
     chartPointCount: 'Choose 1 to %{max} data points',
     badBaseUrl: 'Enter an address that starts with http:// or https://',
+    baseUrlExtras: 'Leave out any user name, password or “?” part; the key is entered separately',
     badKey: 'A key has only unaccented letters, digits and punctuation; paste it again',
     badLink: 'Enter a link that starts with http:// or https://',
     badEmail: 'Enter an e-mail address, such as name@example.com',
