@@ -1,0 +1,21 @@
+// Calls `onValues` once for each `poi:` link that arrives in the route's `code` parameter.
+import { useEffect, useEffectEvent } from 'react';
+import { useNavigation, useRoute } from 'expo-router';
+import { listLinkPayloads } from '../utils/codePayload';
+
+export function useLinkedCode(onValues) {
+  const navigation = useNavigation();
+  // useLocalSearchParams would percent-decode the parameter a second time.
+  const link = useRoute().params?.code;
+  const reportValues = useEffectEvent(onValues);
+
+  useEffect(() => {
+    if (!link) return undefined;
+    // When the link launches the app, the navigators above are ready only after this effect.
+    const timerId = setTimeout(() => {
+      navigation.setParams({ code: undefined });
+      reportValues(listLinkPayloads(String(link)));
+    });
+    return () => clearTimeout(timerId);
+  }, [link, navigation]);
+}
