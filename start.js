@@ -1,5 +1,5 @@
 // Loads the stored state, then mounts the router inside the providers.
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { registerRootComponent } from 'expo';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
@@ -7,7 +7,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { Provider as StoreProvider, useSelector } from 'react-redux';
 import { FONT_ASSETS } from './constants/fonts';
 import { ServicesContext } from './contexts/ServicesContext';
+import { SessionFactoryContext } from './contexts/SessionFactoryContext';
 import { ThemeProvider } from './contexts/ThemeContext';
+import { createSessionFactory } from './live/sessionFactory';
 import LoadFailureScreen from './screens/LoadFailureScreen';
 import { loadStore } from './store';
 import { selectSettings } from './store/settings';
@@ -20,6 +22,7 @@ function StoredThemeProvider({ children }) {
 export function AppProviders({ services, children }) {
   const [{ store, error }, setLoadResult] = useState({});
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const sessionFactory = useMemo(() => createSessionFactory(services), [services]);
   const isReady = Boolean((store || error) && (areFontsLoaded || fontError));
 
   const loadState = useCallback(() => {
@@ -46,7 +49,9 @@ export function AppProviders({ services, children }) {
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
-        <StoredThemeProvider>{children}</StoredThemeProvider>
+        <SessionFactoryContext value={sessionFactory}>
+          <StoredThemeProvider>{children}</StoredThemeProvider>
+        </SessionFactoryContext>
       </StoreProvider>
     </ServicesContext>
   );

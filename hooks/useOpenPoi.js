@@ -1,7 +1,32 @@
-// Returns a function that opens POI Detail for a POI of the open workspace.
+// Opens POI Detail for a POI of the open workspace.
 import { useCallback } from 'react';
 import { router } from 'expo-router';
+import { useStore } from 'react-redux';
+import { useSessionFactory } from '../contexts/SessionFactoryContext';
+import { selectConnections } from '../store/selectors';
+import { buildSessionOptions } from '../store/sessionOptions';
 
+/** Returns a function that starts reading a POI that is about to open. */
+export function usePrefetchPoi() {
+  const store = useStore();
+  const sessionFactory = useSessionFactory();
+  return useCallback(
+    (poi) => {
+      const connections = selectConnections(store.getState());
+      sessionFactory.prefetchSession(store.dispatch(buildSessionOptions(poi, connections)));
+    },
+    [store, sessionFactory],
+  );
+}
+
+/** Returns a function that opens a POI. The first read travels while the screen mounts. */
 export function useOpenPoi() {
-  return useCallback((poi) => router.navigate(`/poi/${poi.id}`), []);
+  const prefetchPoi = usePrefetchPoi();
+  return useCallback(
+    (poi) => {
+      prefetchPoi(poi);
+      router.navigate(`/poi/${poi.id}`);
+    },
+    [prefetchPoi],
+  );
 }

@@ -5,12 +5,17 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Badge({ label, icon, tone = 'primary', isLarge, style, ...props }) {
+export function Badge({ label, icon, tone = 'primary', isLarge, testID, style, ...props }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }, style]} {...props}>
       {icon && <Icon name={icon} size={isLarge ? 16 : 14} color={tone} />}
-      <Text variant={isLarge ? 'noteStrong' : 'badge'} color={tone} style={styles.label}>
+      <Text
+        testID={testID}
+        variant={isLarge ? 'noteStrong' : 'badge'}
+        color={tone}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -1,4 +1,4 @@
-// An inline message with an optional action. `tone` is a key of TONES.
+// An inline message with up to two actions. `tone` is a key of TONES.
 import { StyleSheet, View } from 'react-native';
 import { RADII, TOUCH_TARGET } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -13,7 +13,25 @@ const TONES = {
   info: { fill: 'primaryTint', content: 'primary', icon: 'information-circle-outline' },
 };
 
-export function Banner({ message, tone = 'warning', actionLabel, onAction, style }) {
+function BannerAction({ label, color, onPress }) {
+  return (
+    <Touchable onPress={onPress} style={styles.action}>
+      <Text variant="noteStrong" color={color} style={styles.actionLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function Banner({
+  message,
+  tone = 'warning',
+  actionLabel,
+  onAction,
+  secondActionLabel,
+  onSecondAction,
+  style,
+}) {
   const { colors } = useTheme();
   const { fill, content, icon } = TONES[tone];
   return (
@@ -23,11 +41,12 @@ export function Banner({ message, tone = 'warning', actionLabel, onAction, style
         {message}
       </Text>
       {onAction && (
-        <Touchable onPress={onAction} style={styles.action}>
-          <Text variant="noteStrong" color={content} style={styles.actionLabel}>
-            {actionLabel}
-          </Text>
-        </Touchable>
+        <View style={styles.actions}>
+          <BannerAction label={actionLabel} color={content} onPress={onAction} />
+          {onSecondAction && (
+            <BannerAction label={secondActionLabel} color={content} onPress={onSecondAction} />
+          )}
+        </View>
       )}
     </View>
   );
@@ -42,9 +61,9 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   message: { flex: 1, paddingVertical: 12 },
+  actions: { maxWidth: '35%' },
   action: {
     minWidth: TOUCH_TARGET,
-    maxWidth: '35%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
   },

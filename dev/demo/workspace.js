@@ -20,7 +20,6 @@ const connection = {
   name: 'Simulator',
   baseUrl: 'http://simulator.invalid',
   protocol: 'opcua',
-  isSimulated: true,
 };
 
 function buildPoi(poi, poiIndex) {
