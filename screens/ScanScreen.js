@@ -8,7 +8,7 @@ import { Viewfinder } from '../components/scan/Viewfinder';
 import { useServices } from '../contexts/ServicesContext';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useLinkedCode } from '../hooks/useLinkedCode';
-import { useOpenPoi } from '../hooks/useOpenPoi';
+import { useOpenPoi, usePrefetchPoi } from '../hooks/useOpenPoi';
 import { useScanFeedback } from '../hooks/useScanFeedback';
 import { useScanFilter } from '../hooks/useScanFilter';
 import { t } from '../locales';
@@ -31,13 +31,17 @@ export default function ScanScreen() {
   const [typedCode, setTypedCode] = useState('');
   const [choices, setChoices] = useState();
   const [lastValues, setLastValues] = useState();
+  const prefetchPoi = usePrefetchPoi();
   const openPoi = useOpenPoi();
   const openCodes = useOpenCodes(setChoices);
   const isActive = isFocused && !isInBackground;
   const hasDialog = isTyping || choices !== undefined;
 
   const filter = useScanFilter(isActive && !hasDialog, {
-    onNewValue() {},
+    onNewValue(value) {
+      const poi = findSinglePoi([value], scope);
+      if (poi) prefetchPoi(poi);
+    },
     onScan(values) {
       const isMatch = openCodes(values);
       // The camera keeps reporting until the render that shows POI Detail or the dialog.
