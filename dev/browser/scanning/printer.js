@@ -1,20 +1,14 @@
 // Counterpart of services/scanning/printer.js.
 import { files } from '../files';
 
-let printFrame;
-
 export const printer = {
   async writeCodeSheet(sheet, path) {
     const { renderCodeSheetPdf } = await import('./codeSheetPdf');
     await files.writeFile(path, await renderCodeSheetPdf(sheet));
   },
+  /** Opens the file in the browser's PDF viewer, which has the print dialog. */
   async printFile(path) {
-    // The frame must outlive the print dialog, which reports no end, so the next print removes it.
-    printFrame?.remove();
-    printFrame = document.createElement('iframe');
-    printFrame.hidden = true;
-    printFrame.src = await files.getUri(path);
-    printFrame.onload = () => printFrame.contentWindow.print();
-    document.body.append(printFrame);
+    const viewer = window.open(await files.getUri(path));
+    if (!viewer) throw new Error('Allow pop-ups for this page, then try again.');
   },
 };

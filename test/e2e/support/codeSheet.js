@@ -1,11 +1,17 @@
 // Gets the Code Sheet's PDF from the app, and reads it as a printer and a scanner would.
 import { readFile } from 'node:fs/promises';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
-import { getButton } from './actions.js';
+import { getButton, openTab } from './actions.js';
 import { readQrCodes } from './barcodes.js';
 
 const RENDER_DPI = 150;
 const POINTS_PER_INCH = 72;
+
+/** Starts on any tab. */
+export async function openCodeSheet(page) {
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: 'Code Sheet' }).click();
+}
 
 /** Starts on Code Sheet with POIs selected. Resolves with the bytes of the PDF. */
 export async function shareCodeSheet(page) {
