@@ -7,9 +7,12 @@ import { createDiagnosticsMiddleware } from './diagnostics';
 import { favouritesReducer } from './favourites';
 import { createOrphanCleanup } from './orphanCleanup';
 import { loadPersistence } from './persistence';
+import { recorderReducer } from './recorder';
 import { roleReducer } from './role';
 import { saveStatusReducer } from './saveStatus';
 import { settingsReducer } from './settings';
+import { startUploadQueue } from './uploads/queue';
+import { uploadProgressReducer } from './uploads/status';
 import { workspacesReducer } from './workspaces';
 
 /** Rejects when the stored state cannot be read. No store exists then, so nothing can overwrite it. */
@@ -26,7 +29,9 @@ export async function loadStore(services) {
     reducer: {
       ...persistence.reducers,
       connectionStatus: connectionStatusReducer,
+      recorder: recorderReducer,
       saveStatus: saveStatusReducer,
+      uploadProgress: uploadProgressReducer,
       // No action changes the demo, and it is never stored.
       demoWorkspace: () => services.demo?.workspace ?? null,
     },
@@ -45,5 +50,6 @@ export async function loadStore(services) {
   });
 
   await persistence.attachStore(store);
+  startUploadQueue(store, services);
   return store;
 }
