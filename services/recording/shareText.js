@@ -1,0 +1,6 @@
+// The system share sheet for text.
+import { Share } from 'react-native';
+
+export async function shareText(message) {
+  await Share.share({ message });
+}
