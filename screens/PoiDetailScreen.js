@@ -5,6 +5,8 @@ import { t } from '../locales';
 import { selectPoi } from '../store/selectors';
 import NotFoundScreen from './NotFoundScreen';
 import PoiDetailContent from './poiDetail/PoiDetailContent';
+import Recorder from './recorder/Recorder';
+import RecorderBar from './recorder/RecorderBar';
 
 export default function PoiDetailScreen() {
   const { id } = useLocalSearchParams();
@@ -13,5 +15,9 @@ export default function PoiDetailScreen() {
     return (
       <NotFoundScreen title={t('poiDetail.notFoundTitle')} message={t('poiDetail.notFound')} />
     );
-  return <PoiDetailContent key={poi.id} poi={poi} />;
+  return (
+    <Recorder key={poi.id} poi={poi}>
+      <PoiDetailContent poi={poi} footer={<RecorderBar />} />
+    </Recorder>
+  );
 }
