@@ -40,12 +40,14 @@ export function saveConnection(draft) {
     const workspaceId = selectActiveWorkspace(getState()).id;
     const { id = createId(), name, baseUrl, protocol } = draft;
     const connection = { id, name, baseUrl, protocol, secretRef: buildSecretRef(workspaceId, id) };
+    const isStatusOutdated =
+      draft.key || draft.isKeyRemoved || baseUrl !== selectConnection(getState(), id)?.baseUrl;
 
     // The key is written first, so a failure of the secure store leaves the connection unchanged.
     const key = await dispatch(resolveDraftKey({ ...draft, ...connection }));
     await dispatch(saveGatewayKey(connection, key));
     dispatch(putConnection({ workspaceId, connection }));
-    if (draft.key || draft.isKeyRemoved) dispatch(setConnectionStatus(connection, 'unknown'));
+    if (isStatusOutdated) dispatch(setConnectionStatus(connection, 'unknown'));
     return connection;
   };
 }

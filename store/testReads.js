@@ -1,37 +1,27 @@
 // One-off reads behind "Test" and "Test read".
-import { READ_TIMEOUT_MS } from '../constants/timing';
-import { ReadError } from '../utils/ReadError';
+import { t } from '../locales';
+import { describeReadError } from '../utils/readProblems';
+import { startTimedRead } from '../utils/timedRead';
 import { assertCanEdit } from './access';
 import { resolveDraftKey } from './connections';
 import { setConnectionStatus } from './connectionStatus';
 
-async function readWithTimeout({ readItems, clock }, connection, items) {
-  const controller = new AbortController();
-  let cancelTimer;
-  const timeout = new Promise((resolve, reject) => {
-    cancelTimer = clock.startTimer(() => {
-      reject(new ReadError('SLOW'));
-      controller.abort();
-    }, READ_TIMEOUT_MS);
-  });
-  const request = readItems(connection, items, { signal: controller.signal });
-  return Promise.race([request, timeout]).finally(cancelTimer);
-}
+const TEST_ITEM_ID = 'test-read';
 
 /**
  * Reads `items` through a connection that need not be saved. An empty list tests the key and the
  * source. Resolves with `{ status: 'ok', readings }` or `{ status: 'failed', code, message }`.
  */
 export function readOnce(draft, items = []) {
-  return async (dispatch, getState, services) => {
+  return async (dispatch, getState, { clock, readItems }) => {
     assertCanEdit(getState());
-    try {
-      const key = await dispatch(resolveDraftKey(draft));
-      return { status: 'ok', readings: await readWithTimeout(services, { ...draft, key }, items) };
-    } catch (error) {
-      const message = error instanceof ReadError ? error.message || error.code : error.message;
-      return { status: 'failed', code: error.code, message };
-    }
+    // A key that the secure store cannot read is left out, and the gateway then answers AUTH.
+    const key = await dispatch(resolveDraftKey(draft)).catch(() => undefined);
+    const { error, items: readings } = await new Promise((resolve) => {
+      startTimedRead((signal) => readItems({ ...draft, key }, items, { signal }), clock, resolve);
+    });
+    if (error) return { status: 'failed', code: error.code, message: describeReadError(error) };
+    return { status: 'ok', readings };
   };
 }
 
@@ -40,5 +30,22 @@ export function testConnection(connection) {
   return async (dispatch) => {
     const { status, message } = await dispatch(readOnce(connection));
     dispatch(setConnectionStatus(connection, status, message));
+  };
+}
+
+/** Reads `address` once. Resolves with `{ reading }` if it has a value, and else `{ message }`. */
+export function testAddress(connection, address) {
+  return async (dispatch) => {
+    const items = [{ id: TEST_ITEM_ID, address }];
+    const { status, code, message, readings } = await dispatch(readOnce(connection, items));
+    // A gateway may fail the whole request for an unknown address, though the connection works.
+    if (code !== 'NOT_FOUND') dispatch(setConnectionStatus(connection, status, message));
+    if (status === 'failed') return { message };
+
+    const reading = readings.find(({ id }) => id === TEST_ITEM_ID);
+    if (!reading) return { message: describeReadError({ code: 'UNANSWERED' }) };
+    if (reading.error) return { message: describeReadError(reading.error) };
+    if (reading.quality === 'bad') return { message: t('pointEditor.readings.bad') };
+    return { reading: { ...reading, receivedAt: Date.now() } };
   };
 }

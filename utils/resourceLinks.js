@@ -2,6 +2,9 @@
 import { t } from '../locales';
 import { isHttpUrl, unpadIpAddress } from './urls';
 
+// The kinds that open inside the app. The others go to the browser, the mail app or the dialler.
+export const VIEWER_KINDS = ['document', 'workOrder', 'intranet'];
+
 const EMAIL_ADDRESS = /^[^\s@<>,;]+@[^\s@<>,;:/?&#]+$/;
 const PHONE_NUMBER = /^\+?[*#]*\d[\d*#,]*$/;
 const PHONE_EXTENSION = /(extension|ext\.?|x)\s*(?=\d+$)/i;
@@ -67,4 +70,9 @@ export function buildResourceUrl({ kind, value }, poi) {
 
 export function isContactUrl(url) {
   return /^(mailto|tel):/i.test(url);
+}
+
+/** Whether the web view may load `url`. Inline pages and empty frames have `about:` URLs. */
+export function isWebViewUrl(url) {
+  return isHttpUrl(url) || url === 'about:blank' || url === 'about:srcdoc';
 }

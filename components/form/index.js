@@ -1,5 +1,6 @@
 export { buildOptions } from './buildOptions';
 export { CheckboxRow } from './CheckboxRow';
+export { FieldMessage } from './FieldMessage';
 export { FieldRow } from './FieldRow';
 export { FormPicker } from './FormPicker';
 export { FormSection } from './FormSection';

@@ -1,12 +1,12 @@
 // One connection of the list, with its latest status and a Test button.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { format } from 'date-fns/format';
 import { useDispatch, useSelector } from 'react-redux';
 import { Badge, Banner, Button, Card, Row, Text } from '../../components/kit';
 import { t } from '../../locales';
 import { selectConnectionStatus } from '../../store/connectionStatus';
 import { testConnection } from '../../store/testReads';
+import { formatReadingTime } from '../../utils/formatTime';
 
 const STATUS_BADGES = {
   unknown: { tone: 'supporting', icon: 'help-circle-outline' },
@@ -38,7 +38,7 @@ export default function ConnectionCard({ connection, onEdit }) {
           </View>
           {status !== 'unknown' && (
             <Text variant="caption" color="supporting">
-              {t('connections.checkedAt', { time: format(lastCheckedAt, 'd MMM, HH:mm:ss') })}
+              {t('connections.checkedAt', { time: formatReadingTime(lastCheckedAt, Date.now()) })}
             </Text>
           )}
         </View>

@@ -1,11 +1,12 @@
 // Lists the gateway connections of the open workspace.
 import { router } from 'expo-router';
 import { useSelector } from 'react-redux';
-import { Button, EmptyState, IconButton, Screen } from '../../components/kit';
+import { IconButton, Screen } from '../../components/kit';
 import { t } from '../../locales';
 import { selectConnections } from '../../store/selectors';
 import EditGate from '../EditGate';
 import ConnectionCard from './ConnectionCard';
+import NoConnections from './NoConnections';
 
 function openEditor(params) {
   router.navigate({ pathname: '/connections/editor', params });
@@ -14,22 +15,16 @@ function openEditor(params) {
 export default function ConnectionsScreen() {
   const connections = useSelector(selectConnections);
   const title = t('connections.title');
-  const addProps = { icon: 'add', label: t('connections.add'), onPress: () => openEditor({}) };
+  const addButton = (
+    <IconButton icon="add" size={28} label={t('connections.add')} onPress={() => openEditor({})} />
+  );
 
   return (
     <EditGate title={title}>
       {connections.length === 0 ? (
-        <Screen title={title} isScrollable={false}>
-          <EmptyState
-            icon="server-outline"
-            title={t('connections.emptyTitle')}
-            message={t('connections.empty')}
-          >
-            <Button {...addProps} />
-          </EmptyState>
-        </Screen>
+        <NoConnections title={title} />
       ) : (
-        <Screen title={title} actions={<IconButton {...addProps} />}>
+        <Screen title={title} actions={addButton}>
           {connections.map((connection) => (
             <ConnectionCard
               key={connection.id}

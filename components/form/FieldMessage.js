@@ -1,0 +1,11 @@
+// The error or hint of a field that is not a text input.
+import { Text } from '../kit';
+
+export function FieldMessage({ error, hint }) {
+  const errorProps = error && { role: 'alert', color: 'danger' };
+  return (
+    <Text variant="caption" color="supporting" {...errorProps}>
+      {error || hint}
+    </Text>
+  );
+}
