@@ -1,11 +1,12 @@
 // Holds back any navigation that would close the screen while `isEnabled`: the header's Back,
 // Android's back button, the iOS swipe, or a link.
 import { useRef, useState } from 'react';
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
 export function useLeaveGuard(isEnabled) {
-  const navigation = useNavigation();
+  // A nested screen's own `dispatch` names that screen as the source, which the root stack rejects.
+  const navigation = useNavigationContainerRef();
   const [blockedAction, setBlockedAction] = useState();
   const isReleased = useRef(false);
 

@@ -27,7 +27,7 @@ function assertConnectionsExist({ connections }, { dataPoints }) {
 
 function assertAddressesConfirmed(draft) {
   if (!draft.areAddressesConfirmed && listCopiedPoints(draft).length > 0) {
-    throw new Error(t('poiEditor.addressesUnconfirmed'));
+    throw new FieldError('areAddressesConfirmed', t('poiEditor.addressesUnconfirmed'));
   }
 }
 

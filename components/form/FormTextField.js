@@ -1,14 +1,14 @@
 // A TextField bound to the field `name` of the enclosing form.
-import { useController } from 'react-hook-form';
 import { TextField } from '../kit';
+import { useFormField } from './FormScrollView';
 
 export function FormTextField({ name, ...props }) {
-  const { field, fieldState } = useController({ name });
+  const field = useFormField(name);
   return (
     <TextField
       ref={field.ref}
       value={field.value}
-      error={fieldState.error?.message}
+      error={field.error}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       {...props}

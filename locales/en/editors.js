@@ -81,8 +81,7 @@ export default {
         '%{count} data points would still show the values of “%{name}”. Change their addresses, or keep them.',
     },
     keepAddresses: 'Keep the copied addresses',
-    addressesUnconfirmed:
-      'Under Data points, change the copied addresses or tick “Keep the copied addresses”.',
+    addressesUnconfirmed: 'Change the addresses or tick this box before saving',
     chartSummary: { one: '%{kind} · 1 data point', other: '%{kind} · %{count} data points' },
     dataPoints: {
       title: 'Data points',

@@ -2,6 +2,7 @@
 // unsaved changes are lost.
 import { useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { FormScrollView } from '../../components/form';
 import { Banner, Button, ConfirmDialog, Screen, goBack } from '../../components/kit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../locales';
@@ -53,9 +54,11 @@ export default function EditorScreen({
     </>
   );
   return (
-    <Screen footer={footer} {...headerProps}>
-      <FormProvider {...form}>{children}</FormProvider>
-      {deletion && <DeleteButton {...deletion} onDelete={deleteRecord} />}
+    <Screen isScrollable={false} footer={footer} {...headerProps}>
+      <FormScrollView>
+        <FormProvider {...form}>{children}</FormProvider>
+        {deletion && <DeleteButton {...deletion} onDelete={deleteRecord} />}
+      </FormScrollView>
       {guard.isBlocking && (
         <ConfirmDialog
           isDestructive

@@ -1,5 +1,5 @@
 // Edits a chart of the POI's draft.
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import {
   CheckboxRow,
   FieldMessage,
@@ -8,6 +8,7 @@ import {
   FormTextField,
   INTEGER_INPUT,
   buildOptions,
+  useFormField,
 } from '../../components/form';
 import { Button, EmptyState, Screen, Section, goBack } from '../../components/kit';
 import { CHART_KINDS, DEFAULT_WINDOW_MINUTES, MAX_CHART_POINTS } from '../../constants/model';
@@ -49,7 +50,7 @@ export default function ChartEditor({ record, draft }) {
 }
 
 function PointChoices({ dataPoints }) {
-  const { field, fieldState } = useController({ name: 'pointIds' });
+  const field = useFormField('pointIds');
 
   function setPointChecked(pointId, isChecked) {
     field.onChange(
@@ -60,7 +61,8 @@ function PointChoices({ dataPoints }) {
   return (
     <Section title={t('poiEditor.dataPoints.title')}>
       <FieldMessage
-        error={fieldState.error?.message}
+        ref={field.ref}
+        error={field.error}
         hint={t('validation.chartPointCount', { max: MAX_CHART_POINTS })}
       />
       {dataPoints.map(({ id, label, address }) => (

@@ -1,6 +1,6 @@
 // Picks the file of a document resource.
-import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { FieldMessage } from '../../components/form';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { FieldMessage, useFormField } from '../../components/form';
 import { Button, Row } from '../../components/kit';
 import { RESOURCE_KIND_ICONS } from '../../constants/icons';
 import { useServices } from '../../contexts/ServicesContext';
@@ -10,7 +10,7 @@ import { t } from '../../locales';
 export default function DocumentField() {
   const { pickFile } = useServices();
   const { setError, setValue } = useFormContext();
-  const { field, fieldState } = useController({ name: 'value' });
+  const field = useFormField('value');
   const [localPath, pickedFile] = useWatch({ name: ['localPath', 'pickedFile'] });
   const isMissing = useDocument(localPath).isMissing && !pickedFile;
   const hasFileName = field.value !== '';
@@ -44,7 +44,7 @@ export default function DocumentField() {
         variant="secondary"
         onPress={chooseFile}
       />
-      <FieldMessage error={fieldState.error?.message} hint={t('resourceEditor.documentHint')} />
+      <FieldMessage ref={field.ref} error={field.error} hint={t('resourceEditor.documentHint')} />
     </>
   );
 }
