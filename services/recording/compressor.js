@@ -28,3 +28,8 @@ export async function compressVideo(uri, { shortSidePixels, bitRate, signal, onP
     Video.compress(uri, options, onProgress).then(toFileUri).then(resolve, reject);
   });
 }
+
+export async function createThumbnail(uri) {
+  const { path } = await createVideoThumbnail(uri);
+  return toFileUri(path);
+}
