@@ -21,6 +21,8 @@ export async function shareCodeSheet(page) {
 }
 
 async function readPage(pdfPage) {
+  // Rendering closes the page, so the text is read first.
+  const text = pdfPage.getText().replace(/\s+/g, ' ');
   const { width, height, data, originalWidth, originalHeight } = await pdfPage.render({
     scale: RENDER_DPI / POINTS_PER_INCH,
     colorSpace: 'Gray',
@@ -28,7 +30,7 @@ async function readPage(pdfPage) {
   });
   return {
     size: { width: originalWidth, height: originalHeight },
-    text: pdfPage.getText().replace(/\s+/g, ' '),
+    text,
     codes: await readQrCodes({ width, height, data }),
   };
 }
