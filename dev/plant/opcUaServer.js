@@ -47,9 +47,11 @@ export async function startOpcUaServerProcess({ variables = [], ...options }) {
     if (serverProcess.isRunning()) await completion;
   }
 
+  const endpoint = `opc.tcp://127.0.0.1:${options.port}`;
   return {
     ...serverProcess,
-    endpoint: `opc.tcp://127.0.0.1:${options.port}`,
+    endpoint,
+    sourceConfig: { protocol: 'opcua', endpoint, security: 'None' },
     setVariables,
     addVariable: (variable) => setVariables([variable]),
     writeValue: (address, value, details) => setVariables([{ address, value, ...details }]),

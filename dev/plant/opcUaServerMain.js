@@ -56,33 +56,30 @@ function createVariant({ value, dataType = DATA_TYPES_BY_TYPEOF[typeof value] ??
   };
 }
 
-function findOrAddNode(address) {
+function findOrAddNode(address, dataType) {
   const { addressSpace } = server.engine;
-  const nodeId = coerceNodeId(address, { namespaceArray: getNamespaceUris() });
-  return (
-    addressSpace.findNode(nodeId) ??
-    addressSpace.getNamespace(nodeId.namespace).addVariable({
-      nodeId,
-      browseName: { name: address, namespaceIndex: nodeId.namespace },
-      dataType: 'BaseDataType',
-      valueRank: -2, // Scalar or array.
-      accessLevel: 'CurrentRead',
-    })
-  );
-}
+  const namespaceArray = addressSpace.getNamespaceArray().map(({ namespaceUri }) => namespaceUri);
+  const nodeId = coerceNodeId(address, { namespaceArray });
+  const node = addressSpace.findNode(nodeId);
+  if (node?.getBasicDataType() === dataType) return node;
 
-function getNamespaceUris() {
-  return server.engine.addressSpace.getNamespaceArray().map(({ namespaceUri }) => namespaceUri);
+  // A node cannot change its type, so a value of another type gets a new node.
+  if (node) addressSpace.deleteNode(node);
+  return addressSpace.getNamespace(nodeId.namespace).addVariable({
+    nodeId,
+    browseName: { name: address, namespaceIndex: nodeId.namespace },
+    dataType: dataType === DataType.Null ? 'BaseDataType' : dataType,
+    valueRank: -2, // Scalar or array.
+    accessLevel: 'CurrentRead',
+  });
 }
 
 function setVariables(variables) {
   for (const variable of variables) {
     const { address, status = 'Good', sourceTime } = variable;
-    findOrAddNode(address).setValueFromSource(
-      createVariant(variable),
-      StatusCodes[status],
-      sourceTime && new Date(sourceTime),
-    );
+    const variant = createVariant(variable);
+    const node = findOrAddNode(address, variant.dataType);
+    node.setValueFromSource(variant, StatusCodes[status], sourceTime && new Date(sourceTime));
   }
 }
 

@@ -39,7 +39,12 @@ export async function startServerProcess({ moduleUrl, args = [], env, waitUntilR
     });
 
     state = 'starting';
-    await Promise.race([waitUntilReady(child), exitPromise]);
+    try {
+      await Promise.race([waitUntilReady(child), exitPromise]);
+    } catch (error) {
+      await kill();
+      throw error;
+    }
     if (state === 'stopped') throw new Error(`${moduleUrl} exited during start-up:\n${output}`);
     state = 'running';
   }

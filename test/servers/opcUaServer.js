@@ -31,7 +31,6 @@ export async function startOpcUaServer(options = {}) {
   });
   return {
     ...server,
-    sourceConfig: { protocol: 'opcua', endpoint: server.endpoint, security: 'None' },
     async stop() {
       await server.kill();
       await removeDirectory(pkiDirectory);
