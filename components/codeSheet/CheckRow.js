@@ -26,7 +26,7 @@ export function CheckRow({ title, codeValue, label = title, checked, onPress }) 
           </Text>
         </View>
       ) : (
-        <Text variant="noteStrong" color="faint" style={styles.heading}>
+        <Text variant="noteStrong" color="faint" numberOfLines={2} style={styles.heading}>
           {title}
         </Text>
       )}
