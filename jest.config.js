@@ -22,9 +22,10 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.js'],
-    testPathIgnorePatterns: ['<rootDir>/test/gateway/'],
+    testPathIgnorePatterns: ['<rootDir>/test/gateway/', '<rootDir>/test/release/'],
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
       ...otherPatterns,
