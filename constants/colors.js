@@ -25,7 +25,7 @@ const light = {
   switchThumb: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.5)',
   // Chart series. Red is reserved for alarms and grey for values that are not live.
-  series: ['#006ADE', '#0B8A7A', '#8944AB', '#B26A00', '#1B3A8C', '#5C8A00', '#C2409A', '#7A5230'],
+  series: ['#006ADE', '#087F70', '#8944AB', '#A66300', '#1B3A8C', '#527C00', '#C2409A', '#7A5230'],
 };
 
 const dark = {
