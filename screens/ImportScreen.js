@@ -1,36 +1,86 @@
-// Imports a workspace file.
-import { useState } from 'react';
+// Imports a workspace file: choose it, see what it holds, then import, merge or replace.
+import { StyleSheet } from 'react-native';
 import { router } from 'expo-router';
-import { useDispatch } from 'react-redux';
-import { Banner, Button, Screen, Text } from '../components/kit';
-import { useServices } from '../contexts/ServicesContext';
+import { useSelector } from 'react-redux';
+import { Button, Card, EmptyState, Row, Screen, Section, Text } from '../components/kit';
+import { GAP } from '../constants/layout';
+import { useLeaveScreen } from '../hooks/useLeaveScreen';
+import { useWorkspaceFile } from '../hooks/useWorkspaceFile';
 import { t } from '../locales';
-import { importWorkspace, readWorkspaceFile } from '../store/workspaceImport';
+import { selectIsConfigurator } from '../store/role';
+import ImportPreview from './import/ImportPreview';
 
-export default function ImportScreen() {
-  const dispatch = useDispatch();
-  const { pickFile } = useServices();
-  const [{ workspace, error }, setResult] = useState({});
+const GUIDE_ICONS = { source: 'share-outline', preview: 'eye-outline', keys: 'key-outline' };
 
-  async function chooseFile() {
-    try {
-      const file = await pickFile();
-      if (file) setResult({ workspace: await dispatch(readWorkspaceFile(file.uri)) });
-    } catch (readError) {
-      setResult({ error: readError });
-    }
-  }
-
-  async function confirmImport() {
-    if (await dispatch(importWorkspace(workspace))) router.dismissTo('/');
-  }
-
+function FileErrorCard({ error }) {
   return (
-    <Screen title={t('import.title')}>
-      <Button variant="secondary" label={t('import.chooseFile')} onPress={chooseFile} />
-      {error && <Banner tone="danger" message={`${error.path} ${error.message}`} />}
-      {workspace && <Text variant="header">{workspace.name}</Text>}
-      {workspace && <Button label={t('import.confirm')} onPress={confirmImport} />}
+    <Card role="alert" aria-live="polite" style={styles.card}>
+      <Row
+        icon="alert"
+        tone="danger"
+        label={t('import.invalidTitle')}
+        description={t('import.nothingChanged')}
+      />
+      {Boolean(error.path) && (
+        <Text selectable variant="mono" color="danger" numberOfLines={4}>
+          {error.path}
+        </Text>
+      )}
+      <Text selectable>{error.message}</Text>
+    </Card>
+  );
+}
+
+function FileImport({ onBack }) {
+  const { chooseFile, isReading, fileWorkspace, error } = useWorkspaceFile();
+  if (fileWorkspace)
+    return (
+      <ImportPreview fileWorkspace={fileWorkspace} onChooseFile={chooseFile} onBack={onBack} />
+    );
+
+  const footer = (
+    <Button
+      icon="folder-open-outline"
+      label={t(isReading ? 'import.reading' : 'import.chooseFile')}
+      isBusy={isReading}
+      onPress={chooseFile}
+    />
+  );
+  return (
+    <Screen title={t('import.title')} footer={footer} onBack={onBack}>
+      {error ? (
+        <FileErrorCard error={error} />
+      ) : (
+        <Section title={t('import.guideTitle')}>
+          {Object.entries(GUIDE_ICONS).map(([step, icon]) => (
+            <Row
+              key={step}
+              icon={icon}
+              label={t(`import.guide.${step}`)}
+              description={t(`import.guide.${step}Hint`)}
+            />
+          ))}
+        </Section>
+      )}
     </Screen>
   );
 }
+
+export default function ImportScreen() {
+  const isConfigurator = useSelector(selectIsConfigurator);
+  const leaveScreen = useLeaveScreen();
+  if (isConfigurator) return <FileImport onBack={leaveScreen} />;
+  return (
+    <Screen title={t('import.title')} isScrollable={false} onBack={leaveScreen}>
+      <EmptyState
+        icon="lock-closed-outline"
+        title={t('access.floorTitle')}
+        message={t('import.locked')}
+      >
+        <Button label={t('pin.enter')} onPress={() => router.navigate('/pin')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: GAP } });

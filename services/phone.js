@@ -1,5 +1,6 @@
 // Every service of the app on iOS and Android.
 import { files } from './files';
+import { incoming } from './incoming';
 import { portableServices } from './portable';
 import { recordingServices } from './recording';
 import { resourceServices } from './resources';
@@ -13,6 +14,7 @@ export const phoneServices = {
   ...resourceServices,
   ...scanningServices,
   files,
+  incoming,
   secrets,
   shareFile,
 };

@@ -1,5 +1,6 @@
 // Services whose libraries run on iOS, on Android and in a browser.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { appState } from './appState';
 import { clock } from './clock';
@@ -12,6 +13,7 @@ import { readItems } from './readItems';
 export const portableServices = {
   acquireWakeLock,
   appState,
+  appVersion: Constants.expoConfig.version,
   clock,
   createId: randomUUID,
   haptics,

@@ -3,9 +3,9 @@ import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '../constants/workspaceFile';
 import { t } from '../locales';
 import { WorkspaceFileError } from '../utils/workspaceFile/WorkspaceFileError';
 import { parseWorkspaceFile } from '../utils/workspaceFile/parseFile';
-import { buildSecretRef } from './gatewayKeys';
+import { buildSecretRef, loadGatewayKey } from './gatewayKeys';
 import { flushState } from './saveStatus';
-import { selectDemoWorkspace, selectWorkspaces } from './selectors';
+import { selectConnections, selectDemoWorkspace, selectWorkspaces } from './selectors';
 import { openWorkspace } from './settings';
 import { putWorkspace, removeWorkspace } from './workspaces';
 
@@ -47,5 +47,15 @@ export function importWorkspace(workspace) {
     else if (previous) dispatch(putWorkspace({ workspace: previous }));
     else dispatch(removeWorkspace({ workspaceId: workspace.id }));
     return isSaved;
+  };
+}
+
+/** Resolves with whether a connection of the open workspace has no key that can be read. */
+export function checkForMissingKeys() {
+  return async (dispatch, getState) => {
+    const results = await Promise.allSettled(
+      selectConnections(getState()).map((connection) => dispatch(loadGatewayKey(connection))),
+    );
+    return results.some((result) => result.value === undefined);
   };
 }

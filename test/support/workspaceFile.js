@@ -37,3 +37,10 @@ export function buildFileContent() {
     ],
   };
 }
+
+/** Returns the bytes of the sample file after `editContent` has changed its content. */
+export function buildFileBytes(editContent) {
+  const content = buildFileContent();
+  editContent?.(content);
+  return Buffer.from(JSON.stringify(content, null, 2));
+}

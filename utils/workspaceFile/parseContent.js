@@ -1,5 +1,4 @@
 // Validates the JSON content of a workspace file, assigns its ids and resolves its references.
-import { DEFAULT_WINDOW_MINUTES } from '../../constants/model';
 import { t } from '../../locales';
 import { WorkspaceFileError } from './WorkspaceFileError';
 import { createIdRegistry } from './ids';
@@ -35,8 +34,6 @@ function parseChart(input, path, { ids, poiId, dataPointIds }) {
     id: ids.assignId('chart', id, `${poiId} ${fields.title}`, path),
     ...fields,
     pointIds: [...new Set(pointIds)],
-    windowMinutes:
-      fields.kind === 'trend' ? (fields.windowMinutes ?? DEFAULT_WINDOW_MINUTES) : undefined,
   };
 }
 

@@ -30,6 +30,10 @@ const IGNORED_FIELDS = new Set([
   'workspaceId',
 ]);
 
+function isJsonObject(input) {
+  return typeof input === 'object' && input !== null && !Array.isArray(input);
+}
+
 const id = makeOptional(idSchema);
 const list = z.custom(Array.isArray, t('workspaceFile.notList'));
 const optionalList = list.nullish().transform((entries) => entries ?? []);
@@ -44,7 +48,7 @@ const version = createNumberSchema()
 const RECORD_SCHEMAS = {
   file: z.object({
     version: makeOptional(version),
-    workspace: z.unknown().optional(),
+    workspace: z.custom(isJsonObject, t('workspaceFile.notObject')),
     connections: optionalList,
     pois: list,
   }),
@@ -64,8 +68,8 @@ const RECORD_SCHEMAS = {
   resource: resourceSchema.safeExtend({ id }),
 };
 
-export function isJsonObject(input) {
-  return typeof input === 'object' && input !== null && !Array.isArray(input);
+export function listFields(recordType) {
+  return Object.keys(RECORD_SCHEMAS[recordType].shape);
 }
 
 /** Returns the clean fields of `input`, or throws. `recordType` is a key of RECORD_SCHEMAS. */
@@ -83,7 +87,7 @@ export function parseRecord(recordType, input, path) {
     (field) => !Object.hasOwn(schema.shape, field) && !IGNORED_FIELDS.has(field),
   );
   if (unknownField !== undefined) {
-    const fields = Object.keys(schema.shape).join(', ');
+    const fields = listFields(recordType).join(', ');
     throw new WorkspaceFileError(t('workspaceFile.unknownField', { fields }), [
       ...path,
       unknownField,
