@@ -41,3 +41,14 @@ export function toggleFavourite(poiId) {
     dispatch(setFavourites({ workspaceId: selectActiveWorkspace(getState()).id, poiIds }));
   };
 }
+
+/** The indexes refer to `selectFavouritePois`. */
+export function moveFavourite(fromIndex, toIndex) {
+  return (dispatch, getState) => {
+    const poiIds = selectFavouritePois(getState()).map((poi) => poi.id);
+    if (toIndex < 0 || toIndex >= poiIds.length) return;
+    const [movedId] = poiIds.splice(fromIndex, 1);
+    poiIds.splice(toIndex, 0, movedId);
+    dispatch(setFavourites({ workspaceId: selectActiveWorkspace(getState()).id, poiIds }));
+  };
+}
