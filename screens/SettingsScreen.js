@@ -1,53 +1,77 @@
 // The Settings tab.
-import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Row, Screen, Section, SwitchRow } from '../components/kit';
+import { Row, Screen, Section, SegmentedControl, Text, showToast } from '../components/kit';
+import { GAP } from '../constants/layout';
+import { useServices } from '../contexts/ServicesContext';
 import { t } from '../locales';
-import { selectDemoWorkspace } from '../store/selectors';
+import { shareDiagnostics } from '../store/diagnostics';
+import { selectIsConfigurator } from '../store/role';
 import { selectSettings, updateSettings } from '../store/settings';
+import ConfigurationSection from './settings/ConfigurationSection';
+import SettingSwitch from './settings/SettingSwitch';
+import WorkspaceSection from './settings/WorkspaceSection';
+
+const THEMES = ['system', 'light', 'dark'];
+
+function ThemeSection() {
+  const dispatch = useDispatch();
+  const { theme } = useSelector(selectSettings);
+  return (
+    <Section title={t('settings.theme')} gap={GAP}>
+      <SegmentedControl
+        label={t('settings.theme')}
+        options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+        value={theme}
+        onChange={(value) => dispatch(updateSettings({ theme: value }))}
+      />
+    </Section>
+  );
+}
+
+function SupportSection() {
+  const dispatch = useDispatch();
+  const { isDiagnosticsEnabled } = useSelector(selectSettings);
+
+  function shareLog() {
+    dispatch(shareDiagnostics()).catch(() =>
+      showToast({
+        tone: 'danger',
+        title: t('settings.shareLogFailed'),
+        message: t('settings.shareFailedHint'),
+      }),
+    );
+  }
+
+  return (
+    <Section title={t('settings.support')}>
+      <SettingSwitch setting="isDiagnosticsEnabled" icon="pulse-outline" />
+      {isDiagnosticsEnabled && (
+        <Row icon="share-outline" label={t('settings.shareLog')} onPress={shareLog} />
+      )}
+    </Section>
+  );
+}
 
 export default function SettingsScreen() {
-  const dispatch = useDispatch();
-  const { isDemoMode } = useSelector(selectSettings);
-  const hasDemo = useSelector(selectDemoWorkspace) !== null;
+  const { appVersion } = useServices();
+  const isConfigurator = useSelector(selectIsConfigurator);
   return (
-    <Screen isTab title={t('settings.title')}>
-      <Section title={t('settings.configuration')}>
-        <Row
-          icon="server-outline"
-          label={t('settings.connections')}
-          description={t('settings.connectionsHint')}
-          onPress={() => router.push('/connections')}
-        />
-        <Row
-          icon="qr-code-outline"
-          label={t('settings.codeSheet')}
-          description={t('settings.codeSheetHint')}
-          onPress={() => router.push('/code-sheet')}
-        />
-        {isDemoMode && (
-          <Row
-            icon="scan-outline"
-            label={t('settings.sampleCodes')}
-            description={t('settings.sampleCodesHint')}
-            onPress={() => router.push('/sample-codes')}
-          />
-        )}
-        <Row
-          icon="download-outline"
-          label={t('import.title')}
-          description={t('settings.importHint')}
-          onPress={() => router.push('/import')}
-        />
-        {hasDemo && (
-          <SwitchRow
-            icon="flask-outline"
-            label={t('settings.demoMode')}
-            value={isDemoMode}
-            onValueChange={(value) => dispatch(updateSettings({ isDemoMode: value }))}
-          />
-        )}
+    <Screen isTab title={t('tabs.settings')}>
+      <WorkspaceSection />
+      {isConfigurator && <ConfigurationSection />}
+      <Section title={t('settings.preferences')}>
+        <SettingSwitch setting="isSoundEnabled" icon="volume-medium-outline" />
+        <SettingSwitch setting="isVibrationEnabled" icon="phone-portrait-outline" />
+        <SettingSwitch setting="isWifiOnly" icon="wifi-outline" />
       </Section>
+      <ThemeSection />
+      <SupportSection />
+      <Text variant="caption" color="supporting" style={styles.version}>
+        {t('settings.version', { version: appVersion })}
+      </Text>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ version: { padding: GAP, textAlign: 'center' } });

@@ -1,4 +1,4 @@
-// The role of this phone: 'configurator' or 'floor'.
+// The role of this phone: 'configurator' or 'floor'. Only the thunks of store/pin.js change it.
 import { createSlice } from '@reduxjs/toolkit';
 
 const slice = createSlice({
