@@ -12,7 +12,7 @@ import { WorkspaceFileError } from '../utils/workspaceFile/WorkspaceFileError';
 /** Returns `{ chooseFile, isReading?, fileWorkspace?, error? }`; `error` is a WorkspaceFileError. */
 export function useWorkspaceFile() {
   const dispatch = useDispatch();
-  const { incoming, pickFile } = useServices();
+  const { getSharedFileUri, pickFile } = useServices();
   const { file, sharedAt } = useLocalSearchParams();
   const [result, setResult] = useState({});
   const latestRequestId = useRef(0);
@@ -45,8 +45,8 @@ export function useWorkspaceFile() {
   }, [file, loadFile]);
 
   useEffect(() => {
-    if (sharedAt) loadFile(() => ({ uri: incoming.getSharedFileUri() }));
-  }, [incoming, loadFile, sharedAt]);
+    if (sharedAt) loadFile(() => ({ uri: getSharedFileUri() }));
+  }, [getSharedFileUri, loadFile, sharedAt]);
 
   return { ...result, chooseFile: () => loadFile(pickFile) };
 }

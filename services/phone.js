@@ -1,6 +1,6 @@
 // Every service of the app on iOS and Android.
 import { files } from './files';
-import { incoming } from './incoming';
+import { getSharedFileUri } from './getSharedFileUri';
 import { portableServices } from './portable';
 import { recordingServices } from './recording';
 import { resourceServices } from './resources';
@@ -14,7 +14,7 @@ export const phoneServices = {
   ...resourceServices,
   ...scanningServices,
   files,
-  incoming,
+  getSharedFileUri,
   secrets,
   shareFile,
 };

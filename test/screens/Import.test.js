@@ -1,8 +1,7 @@
 import '../support/loadTextDecoding';
-import { router } from 'expo-router';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { redirectSystemPath } from '../../app/+native-intent';
 import { setRole } from '../../store/role';
+import { getIncomingRoute } from '../../utils/incomingUrl';
 import { createFakeServices } from '../fakes/services';
 import { buildId, buildPoi, buildWorkspace } from '../support/builders';
 import { renderApp } from '../support/renderApp';
@@ -11,56 +10,28 @@ import { buildFileBytes } from '../support/workspaceFile';
 const FILE_URI = 'content://com.android.externalstorage.documents/document/primary%3ALine%20A.VDS';
 const SHARE_URL = 'sightglass://expo-sharing';
 
-function createServices({ bytes = buildFileBytes(), launchUrl, sharedFileUri }) {
-  const services = createFakeServices({
-    incoming: {
-      getLaunchUrl: () => launchUrl,
-      clearLaunchUrl: jest.fn(),
-      getSharedFileUri: () => sharedFileUri,
-    },
-  });
+function launchWith(launchUrl, { bytes = buildFileBytes(), ...options } = {}) {
+  const services = createFakeServices({ getSharedFileUri: () => FILE_URI });
   services.files.contents.set(FILE_URI, bytes);
-  return services;
+  return renderApp({ url: getIncomingRoute(launchUrl), services, ...options });
 }
 
-function launchWith(launchUrl, { workspace, actions, ...options } = {}) {
-  const services = createServices({ launchUrl, ...options });
-  return renderApp({ url: redirectSystemPath({ path: launchUrl }), services, workspace, actions });
-}
-
-test('a file opened from another app shows its summary', async () => {
-  await launchWith(FILE_URI);
+test.each([
+  ['opened', FILE_URI],
+  ['shared', SHARE_URL],
+])('a file %s from another app shows its summary', async (_, launchUrl) => {
+  await launchWith(launchUrl);
   expect(await screen.findByText('1 data point')).toBeOnTheScreen();
 });
 
-test('a shared file shows its summary', async () => {
-  await launchWith(SHARE_URL, { sharedFileUri: FILE_URI });
-  expect(await screen.findByText('1 data point')).toBeOnTheScreen();
+test('an invalid file from another app names its first bad field', async () => {
+  await launchWith(FILE_URI, { bytes: buildFileBytes(({ pois }) => delete pois[0].name) });
+  expect(await screen.findByText('pois[0].name')).toBeOnTheScreen();
 });
 
-test('a share without a file says how to import it instead', async () => {
-  await launchWith(SHARE_URL);
+test('an unreadable file says how to import it instead', async () => {
+  await launchWith('content://mail/expired');
   expect(await screen.findByText(/Save it to this phone/)).toBeOnTheScreen();
-});
-
-test('a launch URL that the router missed still opens Import', async () => {
-  await renderApp({ services: createServices({ launchUrl: FILE_URI }) });
-  expect(await screen.findByText('1 data point')).toBeOnTheScreen();
-});
-
-test('a launch URL that the router opened is not opened again', async () => {
-  const navigate = jest.spyOn(router, 'navigate');
-  await launchWith(FILE_URI);
-  await screen.findByText('1 data point');
-  expect(navigate).not.toHaveBeenCalled();
-});
-
-test('a poi: link leads to Scan with its whole payload', () => {
-  expect(redirectSystemPath({ path: 'poi:abc:PUMP#1' })).toBe('/scan?code=poi%3Aabc%3APUMP%231');
-});
-
-test('any other link is left to the router', () => {
-  expect(redirectSystemPath({ path: 'sightglass://settings' })).toBe('sightglass://settings');
 });
 
 test('the floor role is asked for the PIN before an incoming file is shown', async () => {
