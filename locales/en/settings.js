@@ -177,8 +177,9 @@ export default {
     unreadable: 'The file could not be opened. Save it to this phone, then choose it here.',
     tooLarge: 'The file is larger than %{max} MB, the limit for a workspace.',
     notWorkspace:
-      'This is not a Sightglass workspace. Other programs also use the .vds ending, for example for 3D models.',
-    badJson: 'The file is cut short or is not valid JSON (%{detail}).',
+      'This is not a Sightglass workspace, which starts with “{” and has no comment or other text before it. Other programs also use the .vds ending, for example for 3D models.',
+    badJson:
+      'The file is not valid JSON. It may be cut short, or have a comment or a comma too many.\n\n%{detail}',
     newerVersion: 'The file is from a newer version of Sightglass; update the app to open it',
     badVersion: 'The version must be %{version}',
     notList: 'This must be a list in [square brackets]',

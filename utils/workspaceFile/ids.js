@@ -12,11 +12,16 @@ export function deriveId(workspaceId, name) {
 
 export function createIdRegistry(workspaceId) {
   const assignedIds = new Set();
+  const derivedIds = new Map();
   const occurrenceCounts = new Map();
 
   /** Returns the UUID that `fileId`, an id as the file spells it, stands for. */
   function resolveId(recordType, fileId) {
-    return isUuid(fileId) ? fileId.toLowerCase() : deriveId(workspaceId, `${recordType} ${fileId}`);
+    if (isUuid(fileId)) return fileId.toLowerCase();
+    // Every data point refers to a connection, and hashing is the slowest step of an import.
+    const name = `${recordType} ${fileId}`;
+    if (!derivedIds.has(name)) derivedIds.set(name, deriveId(workspaceId, name));
+    return derivedIds.get(name);
   }
 
   // Unlike a list index, a natural key still names the same record after the file is reordered.
