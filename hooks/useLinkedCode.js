@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useNavigation, useRoute } from 'expo-router';
 import { listLinkPayloads } from '../utils/codePayload';
 
+/** Returns whether a link is pending. */
 export function useLinkedCode(onValues) {
   const navigation = useNavigation();
   // useLocalSearchParams would percent-decode the parameter a second time.
@@ -13,9 +14,12 @@ export function useLinkedCode(onValues) {
     if (!link) return undefined;
     // When the link launches the app, the navigators above are ready only after this effect.
     const timerId = setTimeout(() => {
-      navigation.setParams({ code: undefined });
       reportValues(listLinkPayloads(String(link)));
+      // The link stays pending until the router has run the navigation that `onValues` queued.
+      setTimeout(() => navigation.setParams({ code: undefined }));
     });
     return () => clearTimeout(timerId);
   }, [link, navigation]);
+
+  return Boolean(link);
 }

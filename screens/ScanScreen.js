@@ -25,7 +25,6 @@ export default function ScanScreen() {
   const isFocused = useIsFocused();
   const isInBackground =
     useSyncExternalStore(appState.subscribe, appState.getState) === 'background';
-  const camera = useCameraAccess();
   const signalResult = useScanFeedback();
   const [isTyping, setIsTyping] = useState(false);
   const [typedCode, setTypedCode] = useState('');
@@ -51,10 +50,11 @@ export default function ScanScreen() {
     },
   });
 
-  useLinkedCode((values) => {
+  const isLinkPending = useLinkedCode((values) => {
     closeDialog();
     openCodes(values);
   });
+  const camera = useCameraAccess(isFocused && !isLinkPending);
 
   function closeDialog() {
     setIsTyping(false);
