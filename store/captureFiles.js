@@ -65,20 +65,22 @@ export function saveSnapshot(poi, view) {
   };
 }
 
-async function deleteSharedCopies(files) {
-  for (const fileName of await files.listFileNames(SHARED_COPY_DIRECTORY)) {
-    await files.deleteFile(`${SHARED_COPY_DIRECTORY}/${fileName}`);
-  }
+export function deleteSharedCopies() {
+  return async (dispatch, getState, { files }) => {
+    for (const fileName of await files.listFileNames(SHARED_COPY_DIRECTORY)) {
+      await files.deleteFile(`${SHARED_COPY_DIRECTORY}/${fileName}`);
+    }
+  };
 }
 
 /**
  * Shares a copy with a readable name, or the original if a copy does not fit. The receiving app may
- * read the copy after the share sheet closes, so it stays until the next share or deletion.
+ * read the copy after the share sheet closes, so it stays until the next share, deletion or start.
  */
 export function shareCaptureFile(capture) {
   return async (dispatch, getState, { files, shareFile }) => {
     const { extension, mimeType } = CAPTURE_FORMATS[capture.kind];
-    await deleteSharedCopies(files);
+    await dispatch(deleteSharedCopies());
     let path = capture.localPath;
     if ((await files.getFreeBytes()) > capture.sizeBytes + MIN_FREE_BYTES) {
       path = `${SHARED_COPY_DIRECTORY}/${toSafeFileName(buildSharedName(capture))}.${extension}`;
@@ -91,7 +93,7 @@ export function shareCaptureFile(capture) {
 /** The record is removed last, so a failed deletion leaves no unreachable file. */
 export function deleteCapture(capture) {
   return async (dispatch, getState, { files }) => {
-    await deleteSharedCopies(files);
+    await dispatch(deleteSharedCopies());
     const paths = [getCompressedPath(capture), capture.thumbnailPath, capture.localPath];
     for (const path of paths.filter(Boolean)) await files.deleteFile(path);
     dispatch(removeCapture(capture.id));

@@ -1,9 +1,10 @@
 // Creates the Redux store. Thunks receive the handed-in services as their third argument.
 import { configureStore } from '@reduxjs/toolkit';
 import { accessGuard } from './access';
+import { deleteSharedCopies } from './captureFiles';
 import { capturesReducer } from './captures';
 import { connectionStatusReducer } from './connectionStatus';
-import { createDiagnosticsMiddleware } from './diagnostics';
+import { createDiagnosticsMiddleware, logDiagnostic } from './diagnostics';
 import { favouritesReducer } from './favourites';
 import { createOrphanCleanup } from './orphanCleanup';
 import { loadPersistence } from './persistence';
@@ -51,5 +52,8 @@ export async function loadStore(services) {
 
   await persistence.attachStore(store);
   startUploadQueue(store, services);
+  store
+    .dispatch(deleteSharedCopies())
+    .catch((error) => store.dispatch(logDiagnostic('cleanup', error.message)));
   return store;
 }

@@ -73,7 +73,9 @@ function recordUntilStopped({ poi, isMicrophoneOn, signal }) {
     });
 
     dispatch(updateRecorder({ status: 'saving' }));
-    const video = await session.stop();
+    const video = await session.stop().catch((error) => {
+      dispatch(logDiagnostic('recorder', error.message));
+    });
     if (!video) throw new CaptureError('noVideo');
     const durationSec = Math.max(1, Math.round(video.durationSec));
     return { stopReason, recording: { capture: { ...capture, durationSec }, uri: video.uri } };

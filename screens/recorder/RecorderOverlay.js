@@ -52,7 +52,7 @@ export default function RecorderOverlay({ cameraRef }) {
           onStroke={(stroke) => setStrokes((current) => [...current, stroke])}
         />
       )}
-      <View style={[layerStyle, snapshot.timestamp && styles.hidden]}>
+      <View style={[layerStyle, styles.controls, snapshot.timestamp && styles.hidden]}>
         <RecorderBanners />
         {tools.isPenOn && (
           <PenToolbar
@@ -71,5 +71,6 @@ export default function RecorderOverlay({ cameraRef }) {
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   layer: { position: 'absolute', bottom: 0, gap: 8, padding: 8, pointerEvents: 'box-none' },
+  controls: { maxWidth: 520 },
   hidden: { opacity: 0 },
 });

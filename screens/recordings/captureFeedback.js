@@ -2,12 +2,13 @@
 import { useState } from 'react';
 import { router } from 'expo-router';
 import { useDispatch } from 'react-redux';
-import { showToast } from '../../components/kit';
+import { hideToast, showToast } from '../../components/kit';
 import { t } from '../../locales';
 import { logDiagnostic } from '../../store/diagnostics';
 import { CaptureError } from '../../utils/CaptureError';
 
 export function openCapture(captureId) {
+  hideToast();
   router.navigate(`/recording/${captureId}`);
 }
 

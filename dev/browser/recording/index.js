@@ -1,25 +1,23 @@
-// Counterparts of services/recording. The media libraries are large, so each loads on first use.
+// Counterparts of services/recording. The video codecs are large, so they load on first use.
 import { showToast } from '../../../components/kit';
 import { capturePermissions } from '../../../services/recording/permissions';
 import { RecorderCamera } from '../../../services/recording/RecorderCamera';
 import { upload } from '../../../services/recording/upload';
 import { VideoPlayer } from '../../../services/recording/VideoPlayer';
 import { shareFile } from '../shareFile';
+import { captureView } from './captureView';
 import { startScreenRecording } from './screenRecorder';
 
 export const recordingServices = {
   RecorderCamera,
   VideoPlayer,
   capturePermissions,
+  captureView,
   startScreenRecording,
   compressVideo: async (uri, options) => (await import('./mp4')).compressVideo(uri, options),
   createThumbnail: async (uri) => (await import('./mp4')).createThumbnail(uri),
   // A browser has no gallery, so the file is downloaded.
   saveToGallery: shareFile,
-  async captureView(view) {
-    const { captureRef } = await import('react-native-view-shot');
-    return captureRef(view, { format: 'png', result: 'data-uri' });
-  },
   async shareText(message) {
     await navigator.clipboard.writeText(message);
     showToast({ tone: 'success', title: 'Copied to the clipboard' });
