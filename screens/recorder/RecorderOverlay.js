@@ -14,6 +14,8 @@ import { useRecorder } from './RecorderContext';
 
 // The vertical padding and the border that Screen adds around its footer.
 const FOOTER_FRAME_HEIGHT = 17;
+// The header stays uncovered, so Back works while the pen is on.
+const HEADER_HEIGHT = 57;
 
 export default function RecorderOverlay({ cameraRef }) {
   const { tools, snapshot, recording } = useRecorder();
@@ -30,11 +32,13 @@ export default function RecorderOverlay({ cameraRef }) {
     return () => navigation.setOptions({ gestureEnabled: true });
   }, [navigation, tools.isPenOn]);
 
+  const bounds = {
+    top: insets.top + HEADER_HEIGHT,
+    bottom: insets.bottom + tools.barHeight + FOOTER_FRAME_HEIGHT,
+  };
   const layerStyle = [styles.layer, { left: insets.left, right: insets.right }];
   return (
-    <View
-      style={[styles.overlay, { bottom: insets.bottom + tools.barHeight + FOOTER_FRAME_HEIGHT }]}
-    >
+    <View style={[styles.overlay, bounds]}>
       {/* Only one camera view can run at a time, and another screen may need it. */}
       {tools.isCameraOn && isFocused && !recording.preview && (
         <View style={layerStyle}>
@@ -69,7 +73,7 @@ export default function RecorderOverlay({ cameraRef }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   layer: { position: 'absolute', bottom: 0, gap: 8, padding: 8, pointerEvents: 'box-none' },
   controls: { maxWidth: 520 },
   hidden: { opacity: 0 },

@@ -22,8 +22,9 @@ export default function UnsavedRecordingCard({ style }) {
   if (!unsavedRecording) return null;
 
   async function retrySaving() {
+    const captureId = unsavedRecording.capture.id;
     const isSaved = await dispatch(retrySavingRecording());
-    if (isSaved) showSavedToast({ title: t('recorder.recordingSaved') });
+    if (isSaved) showSavedToast({ title: t('recorder.recordingSaved'), captureId });
     else showToast({ tone: 'danger', title: t('recorder.notSavedTitle') });
   }
 
