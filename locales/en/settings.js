@@ -2,6 +2,7 @@ export default {
   counts: {
     pois: { one: '1 POI', other: '%{count} POIs' },
     dataPoints: { one: '1 data point', other: '%{count} data points' },
+    charts: { one: '1 chart', other: '%{count} charts' },
     resources: { one: '1 resource', other: '%{count} resources' },
     connections: { one: '1 connection', other: '%{count} connections' },
     documents: { one: '1 attached document', other: '%{count} attached documents' },

@@ -110,8 +110,8 @@ describe('Replace', () => {
   });
 
   test('the description lists everything that is removed', () => {
-    expect(describeRemovals(planFiller({ dataPoints: [units], resources: [] }))).toBe(
-      '• 1 POI (Boiler)\n• 1 data point\n• 1 attached document',
+    expect(describeRemovals(planFiller({ dataPoints: [units], charts: [], resources: [] }))).toBe(
+      '• 1 POI (Boiler)\n• 1 data point\n• 1 chart\n• 1 attached document',
     );
   });
 });
