@@ -4,6 +4,7 @@ import path from 'node:path';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 import { ConfigError } from './errors.js';
+import { DIALECTS } from './sources/odbc/dialects.js';
 import { DA_WRAPPERS } from './sources/opcua/daWrappers.js';
 
 const MIN_KEY_LENGTH = 24;
@@ -51,10 +52,19 @@ const opcDaSource = z.strictObject({
   prefix: text.optional(),
 });
 
+const odbcSource = z.strictObject({
+  protocol: z.literal('odbc'),
+  connectionString: secret,
+  dialect: z.enum(Object.keys(DIALECTS)),
+  tables: z.array(text).min(1, 'List at least one table or view'),
+  functions: z.array(text.toLowerCase()).default([]),
+  maxConnections: z.int().min(1).max(16).default(4),
+});
+
 const sourceName = z.string().regex(/^[\w-]{1,64}$/);
 
 const sources = z
-  .record(sourceName, z.discriminatedUnion('protocol', [opcUaSource, opcDaSource]), {
+  .record(sourceName, z.discriminatedUnion('protocol', [opcUaSource, opcDaSource, odbcSource]), {
     error: (issue) =>
       issue.code === 'invalid_key'
         ? 'A source name has 1 to 64 letters, digits, - or _'

@@ -11,4 +11,6 @@ export const MAX_BODY_BYTES = 8 * 1024 * 1024;
 // Below the app's 5 s timeout, so that the app can tell a silent source from a silent gateway.
 export const SOURCE_TIMEOUT_MS = 3000;
 
+export const QUERY_TIMEOUT_SECONDS = 1;
+export const RECONNECT_INTERVAL_MS = 500;
 export const MAX_SHARED_READ_AGE_MS = 250;

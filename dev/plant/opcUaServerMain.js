@@ -46,13 +46,17 @@ async function startServer(options) {
   await server.start();
 }
 
+function toLibraryValue(value, dataType) {
+  if (dataType === 'StatusCode') return StatusCodes[value];
+  if (typeof value !== 'bigint') return value;
+  return [value >> 32n, value].map((word) => Number(BigInt.asUintN(32, word)));
+}
+
 function createVariant({ value, dataType = DATA_TYPES_BY_TYPEOF[typeof value] ?? 'Null' }) {
-  const arrayType = Array.isArray(value) ? VariantArrayType.Array : VariantArrayType.Scalar;
-  const splitWords = () => [value >> 32n, value].map((word) => Number(BigInt.asUintN(32, word)));
   return {
     dataType: DataType[dataType],
-    arrayType,
-    value: typeof value === 'bigint' ? splitWords() : value,
+    arrayType: Array.isArray(value) ? VariantArrayType.Array : VariantArrayType.Scalar,
+    value: toLibraryValue(value, dataType),
   };
 }
 

@@ -1,4 +1,5 @@
 // POST /sources/<name>/read: the current reading of each requested address.
+import { gzipSync } from 'node:zlib';
 import { MAX_ID_LENGTH, MAX_ITEM_COUNT } from '../limits.js';
 
 const BODY_SCHEMA = {
@@ -21,10 +22,24 @@ const BODY_SCHEMA = {
   },
 };
 
+// Matches gzip in Accept-Encoding, unless its weight is 0.
+const ACCEPTS_GZIP_PATTERN = /\bgzip\b(?!\s*;\s*q=0(?![.\d]*[1-9]))/i;
+// Below this, gzip's framing and header cost more than it saves.
+const MIN_COMPRESSED_LENGTH = 256;
+// Items repeat within a few hundred bytes, so small buffers compress as well and allocate less.
+const GZIP_OPTIONS = { level: 1, windowBits: 10, memLevel: 4, chunkSize: 1024 };
+
 export async function registerReadRoute(app) {
-  app.post('/read', { schema: { body: BODY_SCHEMA } }, async ({ source, body: { items } }) => {
-    if (items.length === 0) await source.checkConnection();
-    const readings = await source.readAddresses(items.map((item) => item.address));
-    return { items: items.map(({ id }, index) => ({ id, ...readings[index] })) };
+  app.post('/read', { schema: { body: BODY_SCHEMA } }, async ({ source, body, headers }, reply) => {
+    if (body.items.length === 0) await source.checkConnection();
+    const readings = await source.readAddresses(body.items.map((item) => item.address));
+    const items = body.items.map(({ id }, index) => ({ id, ...readings[index] }));
+    const json = JSON.stringify({ items });
+
+    reply.type('application/json');
+    const acceptsGzip = ACCEPTS_GZIP_PATTERN.test(headers['accept-encoding'] ?? '');
+    if (!acceptsGzip || json.length < MIN_COMPRESSED_LENGTH) return json;
+    reply.header('Content-Encoding', 'gzip');
+    return gzipSync(json, GZIP_OPTIONS);
   });
 }

@@ -34,3 +34,7 @@ export function encodeText(value) {
   if (value.length <= MAX_TEXT_LENGTH) return value;
   return `${value.slice(0, MAX_TEXT_LENGTH - 1).toWellFormed()}…`;
 }
+
+export function encodeBytes(buffer) {
+  return encodeText(`0x${buffer.toString('hex', 0, MAX_TEXT_LENGTH)}`);
+}

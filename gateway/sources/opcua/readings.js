@@ -1,7 +1,7 @@
 // Converts an OPC UA DataValue to a reading of the protocol.
 import { DataType, VariantArrayType } from 'node-opcua-client';
 import { createFailedReading, ItemError, toFailedReading } from '../../errors.js';
-import { encodeDouble, encodeFloat, encodeInteger, encodeText } from '../values.js';
+import { encodeBytes, encodeDouble, encodeFloat, encodeInteger, encodeText } from '../values.js';
 
 const MAX_ARRAY_ELEMENT_COUNT = 20;
 
@@ -47,7 +47,7 @@ function encodeScalar(dataType, value) {
     case DataType.StatusCode:
       return encodeText(value.name ?? '');
     case DataType.ByteString:
-      return encodeText(value ? `0x${value.toString('hex')}` : '');
+      return value ? encodeBytes(value) : '';
     case DataType.Null:
       throw new ItemError('BAD_VALUE', 'The server has no value for this node.');
     default:

@@ -1,6 +1,13 @@
 // One OPC UA session, from connecting to closing. It never reconnects, because the library
 // queues reads with no timeout while it does: the source opens a new session instead.
-import { AttributeIds, OPCUAClient, UserTokenType, VariableIds } from 'node-opcua-client';
+import {
+  AttributeIds,
+  DataTypeExtractStrategy,
+  OPCUAClient,
+  UserTokenType,
+  VariableIds,
+} from 'node-opcua-client';
+import { SOURCE_TIMEOUT_MS } from '../../limits.js';
 import { withTimeout } from '../withTimeout.js';
 
 // A small controller needs seconds for the handshake. Requests do not wait this long.
@@ -14,8 +21,8 @@ function getUserIdentity(user) {
   return { type: UserTokenType.UserName, userName: user.name, password: user.password };
 }
 
-/** Resolves with `{ namespaceUris, readNodes, close }`. `onClose` reports a lost connection. */
-export async function openSession(config, certificateStore, onClose) {
+/** Starts connecting. The session closes itself at its first failure or timeout. */
+export function createSession(config, certificateStore) {
   const client = OPCUAClient.create({
     ...certificateStore,
     securityMode: config.security,
@@ -25,40 +32,53 @@ export async function openSession(config, certificateStore, onClose) {
     connectionStrategy: { maxRetry: 0 },
     keepSessionAlive: true,
     requestedSessionTimeout: SESSION_TIMEOUT_MS,
+    // By default, the first read of a structure downloads every type that the server has.
+    dataTypeExtractStrategy: DataTypeExtractStrategy.Lazy,
   });
+  let clientSession;
+  let maxNodesPerRead = Infinity;
+  let isClosed = false;
 
-  // A dead server cannot acknowledge the disconnection, and nothing depends on it.
-  const close = () => withTimeout(client.disconnect(), CLOSE_TIMEOUT_MS).catch(() => {});
+  async function close() {
+    if (isClosed) return;
+    isClosed = true;
+    // A dead server cannot acknowledge the disconnection, and nothing depends on it.
+    await withTimeout(client.disconnect(), CLOSE_TIMEOUT_MS).catch(() => {});
+  }
+
+  async function closeOnFailure(promise, timeoutMs) {
+    try {
+      return await withTimeout(promise, timeoutMs);
+    } catch (error) {
+      close();
+      throw error;
+    }
+  }
+
+  async function readInChunks(nodeIds) {
+    const nodes = nodeIds.map((nodeId) => ({ nodeId, attributeId: AttributeIds.Value }));
+    const dataValues = [];
+    for (let start = 0; start < nodes.length; start += maxNodesPerRead) {
+      dataValues.push(...(await clientSession.read(nodes.slice(start, start + maxNodesPerRead))));
+    }
+    return dataValues;
+  }
 
   async function connect() {
     await client.connect(config.endpoint);
-    const session = await client.createSession(getUserIdentity(config.user));
-    const readChunk = (nodeIds) =>
-      session.read(nodeIds.map((nodeId) => ({ nodeId, attributeId: AttributeIds.Value })));
-
-    const [namespaces, readLimit] = await readChunk([
-      VariableIds.Server_NamespaceArray,
+    client.once('close', close);
+    clientSession = await client.createSession(getUserIdentity(config.user));
+    const [limit] = await readInChunks([
       VariableIds.Server_ServerCapabilities_OperationLimits_MaxNodesPerRead,
     ]);
     // A limit that is 0 or missing means no limit.
-    const chunkSize = readLimit.value.value || Infinity;
-
-    async function readNodes(nodeIds) {
-      const dataValues = [];
-      for (let start = 0; start < nodeIds.length; start += chunkSize) {
-        dataValues.push(...(await readChunk(nodeIds.slice(start, start + chunkSize))));
-      }
-      return dataValues;
-    }
-
-    client.once('close', onClose);
-    return { namespaceUris: namespaces.value.value ?? [], readNodes, close };
+    maxNodesPerRead = limit.value.value || Infinity;
   }
 
-  try {
-    return await withTimeout(connect(), CONNECT_TIMEOUT_MS);
-  } catch (error) {
-    close();
-    throw error;
-  }
+  return {
+    connected: closeOnFailure(connect(), CONNECT_TIMEOUT_MS),
+    readNodes: (nodeIds) => closeOnFailure(readInChunks(nodeIds), SOURCE_TIMEOUT_MS),
+    isClosed: () => isClosed,
+    close,
+  };
 }

@@ -3,16 +3,14 @@
 import { format } from 'node:util';
 import { setErrorLogger, setWarningLogger, VariableIds } from 'node-opcua-client';
 import { RequestError, toFailedReading } from '../../errors.js';
-import { SOURCE_TIMEOUT_MS } from '../../limits.js';
+import { RECONNECT_INTERVAL_MS, SOURCE_TIMEOUT_MS } from '../../limits.js';
 import { checkAddressLength } from '../values.js';
-import { withTimeout } from '../withTimeout.js';
+import { SILENT_SOURCE_MESSAGE, withTimeout } from '../withTimeout.js';
 import { parseTagPath } from './daWrappers.js';
 import { describeFailure } from './failureMessages.js';
 import { createNodeId, parseNodeId } from './nodeIds.js';
 import { toReading } from './readings.js';
-import { openSession } from './session.js';
-
-const RECONNECT_DELAY_MS = 500;
+import { createSession } from './session.js';
 
 /** Keeps the library's console output out of the structured log, except at debug level. */
 export function redirectLibraryLog(log) {
@@ -23,30 +21,33 @@ export function redirectLibraryLog(log) {
 
 export function createOpcUaSource(config, certificateStore) {
   const parseAddress = config.protocol === 'opcda' ? parseTagPath : parseNodeId;
-  let currentAttempt = null;
+  const hasNamespaceUri = (address) =>
+    typeof config.namespace === 'string' || address.startsWith('nsu=');
+  let session;
+  let sessionStartTime = -Infinity;
 
-  function forgetAttempt(attempt) {
-    if (currentAttempt === attempt) currentAttempt = null;
+  // Within RECONNECT_INTERVAL_MS of a failed attempt, requests get that attempt's error.
+  function getSession() {
+    const canReconnect = performance.now() - sessionStartTime >= RECONNECT_INTERVAL_MS;
+    if (!session || (session.isClosed() && canReconnect)) {
+      session = createSession(config, certificateStore);
+      sessionStartTime = performance.now();
+    }
+    return session;
   }
 
-  function startAttempt() {
-    const attempt = openSession(config, certificateStore, () => forgetAttempt(attempt));
-    attempt.catch(() => setTimeout(forgetAttempt, RECONNECT_DELAY_MS, attempt));
-    return attempt;
-  }
-
-  async function withSession(operation) {
+  /** Calls `operation(readNodes)` once connected, all within SOURCE_TIMEOUT_MS. */
+  async function runOperation(operation) {
     const deadline = performance.now() + SOURCE_TIMEOUT_MS;
-    const attempt = (currentAttempt ??= startAttempt());
-    let session;
+    const { connected, readNodes } = getSession();
+    const result = connected.then(() => {
+      // Requests that gave up during an outage must not reach the server when it returns.
+      if (performance.now() > deadline) throw new RequestError('TIMEOUT', SILENT_SOURCE_MESSAGE);
+      return operation(readNodes);
+    });
     try {
-      session = await withTimeout(attempt, SOURCE_TIMEOUT_MS);
-      return await withTimeout(operation(session), Math.round(deadline - performance.now()));
+      return await withTimeout(result, SOURCE_TIMEOUT_MS);
     } catch (error) {
-      if (session && currentAttempt === attempt) {
-        forgetAttempt(attempt);
-        session.close();
-      }
       if (error instanceof RequestError) throw error;
       throw new RequestError('TIMEOUT', describeFailure(error), { cause: error });
     }
@@ -61,10 +62,16 @@ export function createOpcUaSource(config, certificateStore) {
     }
   }
 
-  async function readAddresses(session, addresses) {
-    const items = addresses.map((address) => resolveAddress(address, session.namespaceUris));
+  async function readAddresses(readNodes, addresses) {
+    // Never cached: a download to the controller can add a namespace or renumber them.
+    const [namespaces] = addresses.some(hasNamespaceUri)
+      ? await readNodes([VariableIds.Server_NamespaceArray])
+      : [];
+    const items = addresses.map((address) =>
+      resolveAddress(address, namespaces?.value.value ?? []),
+    );
     const validItems = items.filter((item) => item.nodeId);
-    const dataValues = await session.readNodes(validItems.map((item) => item.nodeId));
+    const dataValues = await readNodes(validItems.map((item) => item.nodeId));
     validItems.forEach((item, index) => {
       item.reading = toReading(dataValues[index]);
     });
@@ -72,14 +79,9 @@ export function createOpcUaSource(config, certificateStore) {
   }
 
   return {
-    readAddresses: (addresses) => withSession((session) => readAddresses(session, addresses)),
+    readAddresses: (addresses) => runOperation((readNodes) => readAddresses(readNodes, addresses)),
     checkConnection: () =>
-      withSession((session) => session.readNodes([VariableIds.Server_ServerStatus_State])),
-    close: async () =>
-      currentAttempt &&
-      withTimeout(
-        currentAttempt.then((session) => session.close()),
-        1000,
-      ).catch(() => {}),
+      runOperation((readNodes) => readNodes([VariableIds.Server_ServerStatus_State])),
+    close: () => session?.close(),
   };
 }
