@@ -5,6 +5,7 @@ import { after, before, describe, it } from 'node:test';
 import { SIGNALS } from '../../dev/plant/signals.js';
 import { startPracticePlant } from '../servers/practicePlant.js';
 import {
+  readAddress,
   readAddresses,
   waitForSharedReadsToExpire,
   waitUntil,
@@ -17,8 +18,7 @@ describe('practice plant', () => {
   let points;
 
   async function readValue(address) {
-    const { items } = await readAddresses(practice.gateway, 'practice', [address]);
-    return items[0].value;
+    return (await readAddress(practice.gateway, 'practice', address)).value;
   }
 
   before(async () => {

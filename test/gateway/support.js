@@ -1,9 +1,7 @@
 // A minimal client of the gateway's protocol, and polling, for the gateway's tests.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MAX_SHARED_READ_AGE_MS } from '../../gateway/limits.js';
-
-// The app gives up after this long, so every reply must arrive sooner.
-export const APP_TIMEOUT_MS = 5000;
+import { findFreePort } from '../servers/resources.js';
 
 export function postJson(url, key, body, headers) {
   return fetch(url, {
@@ -48,4 +46,24 @@ export function waitUntilConnected(gateway, sourceName) {
 
 export function waitForSharedReadsToExpire() {
   return sleep(MAX_SHARED_READ_AGE_MS + 20);
+}
+
+/** Reads one address, and resolves with its item. */
+export async function readAddress(gateway, sourceName, address) {
+  const { items, error } = await readAddresses(gateway, sourceName, [address]);
+  if (error) throw new Error(`The request failed with ${error.code}: ${error.message}`);
+  return items[0];
+}
+
+/** Resolves with the server from `startPromise`, and stops it when the test `context` ends. */
+export async function stopAfterTest(context, startPromise) {
+  const server = await startPromise;
+  context.after(() => server.stop());
+  return server;
+}
+
+/** Returns the `sources` of a gateway whose only source, "line", has no server. */
+export async function createUnreachableSources() {
+  const endpoint = `opc.tcp://127.0.0.1:${await findFreePort()}`;
+  return { line: { protocol: 'opcua', endpoint, security: 'None' } };
 }
