@@ -2,6 +2,7 @@
 import { json } from 'node:stream/consumers';
 import { startGateway } from '../../servers/gateway.js';
 import { startOpcUaServer } from '../../servers/opcUaServer.js';
+import { WORKSPACE_ID } from '../../support/builders.js';
 import { enterGatewayKey, importWorkspace } from './actions.js';
 import { startHttpServer } from './site.js';
 
@@ -25,7 +26,7 @@ export function buildFilePoint(name, fields) {
 export function buildWorkspaceFile(baseUrl, pois) {
   return {
     version: 1,
-    workspace: { id: '3f2b8c1e-7a45-4d09-9c3e-5b6a7d8e9f01', name: 'Line A' },
+    workspace: { id: WORKSPACE_ID, name: 'Line A' },
     connections: [{ id: 'plc', name: CONNECTION_NAME, baseUrl, protocol: 'opcua' }],
     pois: pois.map((poi) => ({
       name: 'Filler 2',

@@ -18,5 +18,5 @@ export async function startHttpServer(handleRequest, port = 0) {
 }
 
 export function startSite() {
-  return startHttpServer(sirv('dist/demo', { single: true, dotfiles: true }));
+  return startHttpServer(sirv('dist/demo', { single: true, dotfiles: true, dev: true }));
 }
