@@ -10,7 +10,8 @@ import { AXIS_TEXT, AXIS_WIDTH, UnitLabel, formatTicks } from './axis';
 import { ChartPlaceholder, ExcludedSeries, Legend } from './Legend';
 
 const TICK_COUNT = 3;
-const MAX_BAR_WIDTH = 56;
+const MAX_SLOT_WIDTH = 120;
+const EDGE_SPACING = 8;
 
 function BarGroup({ group, width, height }) {
   const { colors } = useTheme();
@@ -22,8 +23,11 @@ function BarGroup({ group, width, height }) {
   const ticks = scale.ticks(TICK_COUNT);
   const stepHeight = height / (ticks.length - 1);
   const sectionCount = ticks.filter((tick) => tick > 0).length;
-  const slotWidth = (width - AXIS_WIDTH) / amounts.length;
-  const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.6);
+  const slotWidth = Math.min(
+    MAX_SLOT_WIDTH,
+    (width - AXIS_WIDTH - 2 * EDGE_SPACING) / amounts.length,
+  );
+  const barWidth = slotWidth * 0.65;
   const textStyle = { ...AXIS_TEXT, color: colors.supporting };
 
   const bars = group.seriesList.map(({ amount, color, number, tile }) => ({
@@ -48,7 +52,7 @@ function BarGroup({ group, width, height }) {
         yAxisLabelWidth={AXIS_WIDTH}
         barWidth={barWidth}
         spacing={slotWidth - barWidth}
-        initialSpacing={(slotWidth - barWidth) / 2}
+        initialSpacing={EDGE_SPACING}
         endSpacing={0}
         barBorderRadius={3}
         autoShiftLabels
@@ -86,5 +90,5 @@ export function BarChart({ seriesList, width }) {
 }
 
 const styles = StyleSheet.create({
-  group: { overflow: 'hidden', pointerEvents: 'none' },
+  group: { gap: 6, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -49,7 +49,7 @@ export function TrendChart({ chart, seriesList, endTime, width }) {
   }));
 
   const groups = groupByUnit(windowSeries);
-  const laneHeight = Math.round(Math.max(width, 500) * (groups.length === 1 ? 0.32 : 0.22));
+  const laneHeight = Math.round(Math.max(width, 500) * (groups.length === 1 ? 0.32 : 0.23));
   const lanes = layOutLanes(groups, laneHeight);
   const plotBottom = lanes.at(-1).bottom;
   const labelLength = Math.max(

@@ -9,7 +9,7 @@ import { buildTrendPath, createValueScale, listLimits } from '../../utils/trendG
 import { AXIS_TEXT, formatTicks } from './axis';
 
 const TICK_COUNT = 3;
-const HEADING_HEIGHT = 22;
+const HEADING_HEIGHT = 28;
 const BOTTOM_PADDING = 8;
 const BOOLEAN_LANE_HEIGHT = 58;
 
@@ -51,7 +51,7 @@ const LaneGrid = memo(function LaneGrid({
     <G>
       <SvgText
         x={0}
-        y={top + 11}
+        y={top + 15}
         fontFamily={FONTS.semiBold}
         fontSize={12}
         fill={colors.supporting}

@@ -1,11 +1,20 @@
 // Decorative Ionicons, hidden from screen readers. `color` and `tone` are palette keys.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useTheme } from '../../contexts/ThemeContext';
 
 export function Icon({ name, size = 22, color = 'text' }) {
   const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  // The font is loaded at start-up, so a glyph needs none of the library's three wrapper components.
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: colors[color] }]}
+    >
+      {String.fromCodePoint(Ionicons.glyphMap[name])}
+    </Text>
+  );
 }
 
 export function IconDisc({ name, size = 40, tone = 'primary' }) {
@@ -20,5 +29,6 @@ export function IconDisc({ name, size = 40, tone = 'primary' }) {
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
   disc: { borderRadius: 999, alignItems: 'center', justifyContent: 'center' },
 });

@@ -22,6 +22,8 @@ import { TileValue } from './TileValue';
 const INSET = 11;
 const BORDER_WIDTH = 1;
 const ROW_HEIGHT = 18;
+// "Good" alone would read as a verdict on the value, also on a tile in alarm.
+const GOOD_QUALITY_TEXT = t('tile.goodQuality');
 
 const TileLabel = memo(function TileLabel({ label, color }) {
   const styles = useStyles();
@@ -32,11 +34,16 @@ const TileLabel = memo(function TileLabel({ label, color }) {
   );
 });
 
-const DetailRow = memo(function DetailRow({ icon, text, color, height }) {
+const DetailRow = memo(function DetailRow({ icon, text, color, height, lineCount = 1 }) {
   const styles = useStyles();
   if (!icon) {
     return (
-      <Text variant="caption" color={color} numberOfLines={1} style={[styles.detail, { height }]}>
+      <Text
+        variant="caption"
+        color={color}
+        numberOfLines={lineCount}
+        style={[styles.detail, { height: height * lineCount }]}
+      >
         {text}
       </Text>
     );
@@ -100,17 +107,24 @@ export const PointTile = memo(function PointTile({
           isAlarm={tile.alarm !== undefined}
         />
       ) : (
-        <DetailRow text={getNoteText(tile)} color={detailColor} height={rowHeight} />
+        <DetailRow
+          text={getNoteText(tile)}
+          color={detailColor}
+          height={rowHeight}
+          lineCount={tile.reason ? 2 : 1}
+        />
+      )}
+      {!tile.reason && (
+        <DetailRow
+          icon={ALARM_ICONS[tile.alarm]}
+          text={tile.alarm ? describeCrossedLimit(point, tile.alarm, tile.isCurrent) : limitsText}
+          color={detailColor}
+          height={rowHeight}
+        />
       )}
       <DetailRow
-        icon={ALARM_ICONS[tile.alarm]}
-        text={tile.alarm ? describeCrossedLimit(point, tile.alarm, tile.isCurrent) : limitsText}
-        color={detailColor}
-        height={rowHeight}
-      />
-      <DetailRow
         icon={getStateIcon(tile.state)}
-        text={getStateName(tile)}
+        text={tile.state === 'live' ? GOOD_QUALITY_TEXT : getStateName(tile)}
         color={appearance.stateColor}
         height={rowHeight}
       />

@@ -50,6 +50,7 @@ export default {
       stale: 'Stale',
       offline: 'Offline',
     },
+    goodQuality: 'Quality good',
     alarms: { high: 'high alarm', low: 'low alarm' },
     pastAlarms: { high: 'was in high alarm', low: 'was in low alarm' },
     crossedLimits: { high: 'Above %{limit}', low: 'Below %{limit}' },
