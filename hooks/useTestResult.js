@@ -1,5 +1,6 @@
 // Runs a one-off test, and gives its result only while the tested inputs are unchanged.
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 /** `inputs` lists the form values that the result depends on. */
@@ -8,6 +9,7 @@ export function useTestResult(inputs) {
   const [lastTest, setLastTest] = useState();
 
   async function runTest(getResult) {
+    Keyboard.dismiss();
     setIsTesting(true);
     setLastTest(undefined);
     try {

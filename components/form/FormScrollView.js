@@ -28,9 +28,12 @@ export function FormScrollView({ children }) {
   );
 }
 
-/** Returns `{ value, error, onChange, onBlur, ref }`. An error scrolls to the element of `ref`. */
-export function useFormField(name) {
-  const { field, fieldState } = useController({ name });
+/**
+ * Returns `{ value, error, onChange, onBlur, ref }`. An error scrolls to the element of `ref`.
+ * The field `dependentName` is validated again whenever this one is.
+ */
+export function useFormField(name, dependentName) {
+  const { field, fieldState } = useController({ name, rules: { deps: dependentName } });
   const scrollToField = useContext(ScrollToFieldContext);
 
   function registerElement(element) {

@@ -2,8 +2,8 @@
 import { TextField } from '../kit';
 import { useFormField } from './FormScrollView';
 
-export function FormTextField({ name, ...props }) {
-  const field = useFormField(name);
+export function FormTextField({ name, dependentName, ...props }) {
+  const field = useFormField(name, dependentName);
   return (
     <TextField
       ref={field.ref}

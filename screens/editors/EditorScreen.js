@@ -1,12 +1,16 @@
 // The frame of every editor: the submit button, save errors, deletion, and the question before
 // unsaved changes are lost.
 import { useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FormProvider } from 'react-hook-form';
 import { FormScrollView } from '../../components/form';
 import { Banner, Button, ConfirmDialog, Screen, goBack } from '../../components/kit';
+import { GUTTER } from '../../constants/layout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../locales';
 import { FieldError } from '../../utils/FieldError';
+
+const MIN_HEIGHT_FOR_FOOTER = 500;
 
 /**
  * `onSubmit(values)` may throw; after it succeeds, `onSubmitted` leaves the screen. `deletion` is
@@ -22,6 +26,7 @@ export default function EditorScreen({
   ...headerProps
 }) {
   const { errors, isDirty, isSubmitting } = form.formState;
+  const { height } = useWindowDimensions();
   const guard = useLeaveGuard(isDirty);
   // A second tap can arrive before `isSubmitting` renders, or while the screen is closing.
   const isSubmitLocked = useRef(false);
@@ -47,14 +52,15 @@ export default function EditorScreen({
     onDeleted();
   }
 
-  const footer = (
-    <>
-      {errors.root && <Banner tone="danger" message={errors.root.message} />}
-      <Button label={submitLabel} isBusy={isSubmitting} onPress={form.handleSubmit(submitValues)} />
-    </>
+  const submitButton = (
+    <Button label={submitLabel} isBusy={isSubmitting} onPress={form.handleSubmit(submitValues)} />
   );
+  // In landscape, a footer above the keyboard would leave no height for the field.
+  const buttonSlot =
+    height < MIN_HEIGHT_FOR_FOOTER ? { actions: submitButton } : { footer: submitButton };
   return (
-    <Screen isScrollable={false} footer={footer} {...headerProps}>
+    <Screen isScrollable={false} {...buttonSlot} {...headerProps}>
+      {errors.root && <Banner tone="danger" message={errors.root.message} style={styles.error} />}
       <FormScrollView>
         <FormProvider {...form}>{children}</FormProvider>
         {deletion && <DeleteButton {...deletion} onDelete={deleteRecord} />}
@@ -111,3 +117,7 @@ function DeleteButton({ label, title, message, confirmLabel, onDelete }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { margin: GUTTER, marginBottom: 0 },
+});

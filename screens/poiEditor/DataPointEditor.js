@@ -75,6 +75,7 @@ function DataPointForm({ connections, record, draft }) {
             <FormTextField
               key={name}
               name={name}
+              dependentName="alarmLow"
               label={t(`pointEditor.${name}`)}
               placeholder={t('pointEditor.noLimit')}
               {...SIGNED_NUMBER_INPUT}

@@ -1,6 +1,7 @@
 // The fields and children of a POI. Nothing is stored until Save.
+import { useEffect } from 'react';
 import { router } from 'expo-router';
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import {
   ADDRESS_INPUT,
@@ -96,7 +97,14 @@ export default function PoiForm({ workspaceId, initialDraft }) {
 }
 
 function CodeChangeWarning({ savedCode }) {
-  const codeValue = useWatch({ name: 'codeValue' });
-  if (codeValue.trim() === savedCode) return null;
+  const { setFocus } = useFormContext();
+  const isChanged = useWatch({ name: 'codeValue' }).trim() !== savedCode;
+
+  // Focusing scrolls the field to the top, so the keyboard does not cover the warning.
+  useEffect(() => {
+    if (isChanged) setFocus('codeValue');
+  }, [isChanged, setFocus]);
+
+  if (!isChanged) return null;
   return <Banner message={t('poiEditor.codeChanged', { codeValue: savedCode })} />;
 }

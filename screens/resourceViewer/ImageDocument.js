@@ -6,19 +6,19 @@ import { IconButton } from '../../components/kit';
 import { GUTTER } from '../../constants/layout';
 import { t } from '../../locales';
 
-const MAX_ZOOM = 4;
+const MAX_ZOOM = 5;
 
 export default function ImageDocument({ title, uri, onError }) {
-  const [viewWidth, setViewWidth] = useState(0);
+  const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState(1);
   const [zoom, setZoom] = useState(1);
-  const width = viewWidth * zoom;
+  const width = Math.min(viewSize.width, viewSize.height * aspectRatio) * zoom;
 
   return (
     <>
       <ScrollView
         contentContainerStyle={styles.content}
-        onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}
       >
         <ScrollView horizontal tabIndex={0} style={styles.horizontalScroll}>
           <Image

@@ -65,7 +65,7 @@ export function buildPageHtml(url) {
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${title}</title>
   <style>${STYLE}</style>
-  <header>Riverside bottling plant · ${poi.name}</header>
+  <header>Riverside · ${poi.name}</header>
   <main><h1>${title}</h1>${content}</main>
 </html>`;
 }

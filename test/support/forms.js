@@ -1,0 +1,13 @@
+// Steps that the tests of the editors share.
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+/** Also waits for the validation and saving that the press starts. */
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+export async function fillField(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
