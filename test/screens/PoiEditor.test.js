@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { Picker } from '@react-native-picker/picker';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
@@ -19,8 +19,11 @@ async function openEditor(params, actions) {
   return services;
 }
 
-// Android's back button dispatches the same navigation action.
-const navigateBack = () => act(async () => router.back());
+/** Presses the system's back button on Android, and the header's on iOS. */
+async function navigateBack() {
+  if (Platform.OS === 'ios') await pressButton('Back');
+  else await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+}
 
 async function selectKind(kind) {
   if (Platform.OS === 'ios' && !screen.UNSAFE_queryByType(Picker)) await pressButton(/^Kind, /);
@@ -66,6 +69,14 @@ describe('the code', () => {
 });
 
 describe('leaving', () => {
+  test('by the iOS swipe asks first', async () => {
+    await openEditor();
+    await fillField('Name', 'Capper');
+    const [rootStackScreen] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+    fireEvent(rootStackScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   test('keeps the typed text after "Keep editing"', async () => {
     await openEditor();
     await fillField('Name', 'Capper');
