@@ -14,6 +14,7 @@ import { Button, EmptyState, Screen, Section, goBack } from '../../components/ki
 import { CHART_KINDS, DEFAULT_WINDOW_MINUTES, MAX_CHART_POINTS } from '../../constants/model';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { t } from '../../locales';
+import { abbreviateText } from '../../utils/abbreviateText';
 import { chartSchema } from '../../utils/schema';
 import ChildForm from './ChildForm';
 
@@ -69,7 +70,7 @@ function PointChoices({ dataPoints }) {
         <CheckboxRow
           key={id}
           label={label}
-          description={address}
+          description={abbreviateText(address)}
           isChecked={field.value.includes(id)}
           disabled={!field.value.includes(id) && field.value.length >= MAX_CHART_POINTS}
           onChange={(isChecked) => setPointChecked(id, isChecked)}

@@ -7,13 +7,14 @@ import { CHART_KIND_ICONS, RESOURCE_KIND_ICONS } from '../../constants/icons';
 import { useChildEdit } from '../../contexts/ChildEditContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { t } from '../../locales';
+import { abbreviateText } from '../../utils/abbreviateText';
 import { putChild, removeChild } from '../../utils/poiDraft';
 
 const ROW_BUILDERS = {
   dataPoints: ({ label, address }) => ({
     icon: 'speedometer-outline',
     label,
-    description: address,
+    description: abbreviateText(address),
   }),
   charts: ({ kind, title, pointIds }) => ({
     icon: CHART_KIND_ICONS[kind],
@@ -26,7 +27,7 @@ const ROW_BUILDERS = {
   resources: ({ kind, label, value }) => ({
     icon: RESOURCE_KIND_ICONS[kind],
     label,
-    description: value,
+    description: abbreviateText(value),
   }),
 };
 

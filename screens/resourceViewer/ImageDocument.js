@@ -20,7 +20,12 @@ export default function ImageDocument({ title, uri, onError }) {
         contentContainerStyle={styles.content}
         onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}
       >
-        <ScrollView horizontal tabIndex={0} style={styles.horizontalScroll}>
+        <ScrollView
+          horizontal
+          tabIndex={0}
+          style={styles.horizontalScroll}
+          contentContainerStyle={styles.content}
+        >
           <Image
             accessible
             accessibilityLabel={title}
