@@ -55,8 +55,12 @@ export const files = {
   getSizeBytes: async (path) => (await readBlob(path)).size,
   readText: async (path) => (await readBlob(path)).text(),
   readBytes: async (path) => convertToBytes(await readBlob(path)),
-  getUriSizeBytes: async (uri) => (await fetchBlob(uri)).size,
   readUriBytes: async (uri) => convertToBytes(await fetchBlob(uri)),
+  async getUriSizeBytes(uri) {
+    const response = await fetch(uri);
+    await response.body.cancel();
+    return Number(response.headers.get('Content-Length'));
+  },
   async getUri(path) {
     if (!objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(await readBlob(path)));
     return objectUrls.get(path);
