@@ -1,4 +1,8 @@
-// The protocol's two kinds of failure: of a whole request, and of one item in a batch.
+// The gateway's kinds of failure: of a whole request, of one item in a batch, and of start-up.
+import { QUERY_TIMEOUT_SECONDS } from './limits.js';
+
+export const SILENT_SOURCE_MESSAGE = 'The source is not answering the gateway.';
+export const SLOW_QUERY_MESSAGE = `The query took more than ${QUERY_TIMEOUT_SECONDS} s.`;
 
 const HTTP_STATUS_BY_CODE = {
   BAD_REQUEST: 400,

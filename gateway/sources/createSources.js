@@ -41,7 +41,7 @@ export async function createSources(config, log) {
   for (const [name, sourceConfig] of Object.entries(config.sources)) {
     const source = logStatusChanges(
       sourceConfig.protocol === 'odbc'
-        ? createOdbcSource(sourceConfig)
+        ? await createOdbcSource(name, sourceConfig)
         : createOpcUaSource(sourceConfig, certificateStore),
       log.child({ source: name }),
     );

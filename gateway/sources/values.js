@@ -2,6 +2,8 @@
 import { ItemError } from '../errors.js';
 import { MAX_ADDRESS_LENGTH, MAX_TEXT_LENGTH } from '../limits.js';
 
+// A 32-bit float keeps any 6 decimal digits, and 9 digits identify any 32-bit float.
+const MIN_FLOAT32_DIGITS = 6;
 const MAX_FLOAT32_DIGITS = 9;
 
 export function checkAddressLength(address) {
@@ -23,7 +25,7 @@ export function encodeDouble(value) {
 /** Returns the shortest decimal that is the same 32-bit float: 72.1, not 72.0999984741211. */
 export function encodeFloat(value) {
   const float = Math.fround(encodeDouble(value));
-  for (let digitCount = 1; digitCount < MAX_FLOAT32_DIGITS; digitCount += 1) {
+  for (let digitCount = MIN_FLOAT32_DIGITS; digitCount < MAX_FLOAT32_DIGITS; digitCount += 1) {
     const candidate = Number(float.toPrecision(digitCount));
     if (Math.fround(candidate) === float) return candidate;
   }

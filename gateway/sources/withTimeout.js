@@ -1,7 +1,5 @@
 // Bounds the wait for a source, whose client library may never settle a call.
-import { RequestError } from '../errors.js';
-
-export const SILENT_SOURCE_MESSAGE = 'The source is not answering the gateway.';
+import { RequestError, SILENT_SOURCE_MESSAGE } from '../errors.js';
 
 /** Settles as `promise` does, or rejects with a TIMEOUT RequestError after `timeoutMs`. */
 export function withTimeout(promise, timeoutMs) {

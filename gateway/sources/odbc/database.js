@@ -1,9 +1,8 @@
 // One ODBC connection, used for one query at a time by a worker process.
-import { ItemError } from '../../errors.js';
+import odbc from 'odbc';
+import { ItemError, SLOW_QUERY_MESSAGE } from '../../errors.js';
 import { QUERY_TIMEOUT_SECONDS, RECONNECT_INTERVAL_MS } from '../../limits.js';
 import { DIALECTS } from './dialects.js';
-
-export const SLOW_QUERY_MESSAGE = `The query took more than ${QUERY_TIMEOUT_SECONDS} s.`;
 
 const TIMEOUT_STATES = ['HYT00', '57014'];
 
@@ -13,8 +12,6 @@ export function getDriverMessage(error) {
 
 async function openConnection({ connectionString, dialect }) {
   const { driverOptions, setupStatements } = DIALECTS[dialect];
-  // Imported here because the package is optional.
-  const { default: odbc } = await import('odbc');
   const connection = await odbc.connect({
     connectionString: `${connectionString.replace(/;$/, '')};${driverOptions}`,
     // Rows as objects would lose the first of two columns with the same name.

@@ -1,13 +1,20 @@
 // A source on a database. Each address is a SQL query, which runs in a pool of worker processes.
 import { LRUCache } from 'lru-cache';
-import { createFailedReading, RequestError } from '../../errors.js';
+import { ConfigError, createFailedReading, RequestError } from '../../errors.js';
 import { createWorkerPool } from './workerPool.js';
 
 // A query that timed out is not run again for this long, so that it does not delay every poll
 // of its batch or keep the database busy.
 const SLOW_QUERY_RETRY_MS = 10_000;
 
-export function createOdbcSource(config) {
+export async function createOdbcSource(name, config) {
+  // Only the workers use this optional package, but its absence should show at start-up.
+  await import('odbc').catch((error) => {
+    throw new ConfigError(
+      `sources.${name}: Cannot load the odbc package; see docs/gateway.md. ${error.message}`,
+    );
+  });
+
   const pool = createWorkerPool(config);
   const pendingOutcomesByAddress = new Map();
   const slowOutcomesByAddress = new LRUCache({ max: 1000, ttl: SLOW_QUERY_RETRY_MS });

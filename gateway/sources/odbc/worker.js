@@ -1,10 +1,8 @@
 // Runs queries in a child process. A driver call blocks a libuv thread and may ignore its
 // timeout, so killing the process is the only sure way to end one.
 import { fork } from 'node:child_process';
-import { createFailedReading } from '../../errors.js';
+import { createFailedReading, SILENT_SOURCE_MESSAGE, SLOW_QUERY_MESSAGE } from '../../errors.js';
 import { QUERY_TIMEOUT_SECONDS } from '../../limits.js';
-import { SILENT_SOURCE_MESSAGE } from '../withTimeout.js';
-import { SLOW_QUERY_MESSAGE } from './database.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 // Lets the driver's own timeout fire first, which keeps the connection.

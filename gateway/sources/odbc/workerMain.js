@@ -5,16 +5,10 @@ import { createDatabase, getDriverMessage } from './database.js';
 import { createQueryCheck } from './queryCheck.js';
 import { toReading } from './readings.js';
 
+const FAILURE_MESSAGE = "The gateway cannot use the database. The gateway's log has the reason.";
+
 let database;
 let checkQuery;
-
-// The driver's text may name hosts and accounts, so it goes to the log only, as `cause`.
-function describeFailure(error) {
-  const message = error.odbcErrors
-    ? "The gateway cannot connect to the database. The gateway's log has the reason."
-    : 'The gateway cannot load its odbc package. Install unixODBC, then run npm ci again.';
-  return { message, cause: { message: getDriverMessage(error) } };
-}
 
 async function runQuery({ config, address }) {
   database ??= createDatabase(config);
@@ -25,7 +19,8 @@ async function runQuery({ config, address }) {
     return { reading: toReading(await database.fetchFirstRow(checkQuery(address))) };
   } catch (error) {
     if (error instanceof ItemError) return { reading: toFailedReading(error) };
-    return { failure: describeFailure(error) };
+    // The driver's text may name hosts and accounts, so it goes only to the log, as `cause`.
+    return { failure: { message: FAILURE_MESSAGE, cause: { message: getDriverMessage(error) } } };
   }
 }
 

@@ -2,10 +2,10 @@
 // session, drops it at the first failure, and opens another when the next request arrives.
 import { format } from 'node:util';
 import { setErrorLogger, setWarningLogger, VariableIds } from 'node-opcua-client';
-import { RequestError, toFailedReading } from '../../errors.js';
+import { RequestError, SILENT_SOURCE_MESSAGE, toFailedReading } from '../../errors.js';
 import { RECONNECT_INTERVAL_MS, SOURCE_TIMEOUT_MS } from '../../limits.js';
 import { checkAddressLength } from '../values.js';
-import { SILENT_SOURCE_MESSAGE, withTimeout } from '../withTimeout.js';
+import { withTimeout } from '../withTimeout.js';
 import { parseTagPath } from './daWrappers.js';
 import { describeFailure } from './failureMessages.js';
 import { createNodeId, parseNodeId } from './nodeIds.js';
