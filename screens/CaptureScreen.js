@@ -2,7 +2,8 @@
 import { useState } from 'react';
 import { useLocalSearchParams } from 'expo-router';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, ConfirmDialog, Screen, goBack } from '../components/kit';
+import { Button, ConfirmDialog, Screen } from '../components/kit';
+import { useLeaveScreen } from '../hooks/useLeaveScreen';
 import { t } from '../locales';
 import { deleteCapture } from '../store/captureFiles';
 import { selectVisibleCaptures } from '../store/captures';
@@ -14,6 +15,7 @@ import ShareSection from './recordings/ShareSection';
 
 export default function CaptureScreen() {
   const dispatch = useDispatch();
+  const leaveScreen = useLeaveScreen();
   const { id } = useLocalSearchParams();
   const capture = useSelector(selectVisibleCaptures).find((candidate) => candidate.id === id);
   // undefined, 'confirming' or 'confirmed'.
@@ -21,7 +23,7 @@ export default function CaptureScreen() {
   const [confirmDeletion, isDeleting] = useCaptureAction(async () => {
     setDeletionStep('confirmed');
     await dispatch(deleteCapture(capture));
-    goBack();
+    leaveScreen();
   }, 'deleteFailed');
 
   if (!capture) {
@@ -32,7 +34,7 @@ export default function CaptureScreen() {
     );
   }
   return (
-    <Screen title={capture.title} subtitle={capture.poiName}>
+    <Screen title={capture.title} subtitle={capture.poiName} onBack={leaveScreen}>
       <CaptureMedia capture={capture} heightRatio={0.55} />
       <ShareSection capture={capture} />
       <DetailsSection capture={capture} />
