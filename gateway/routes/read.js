@@ -53,6 +53,9 @@ export async function registerReadRoute(app) {
     const json = `{"items":[${items.join(',')}]}`;
 
     reply.type('application/json');
+    // These are a seventh of a typical reply, and HTTP/1.1 keeps the connection open regardless.
+    reply.raw.removeHeader('Date');
+    reply.raw.removeHeader('Connection');
     const acceptsGzip = ACCEPTS_GZIP_PATTERN.test(headers['accept-encoding'] ?? '');
     if (!acceptsGzip || json.length < MIN_COMPRESSED_LENGTH) return json;
     reply.header('Content-Encoding', 'gzip');

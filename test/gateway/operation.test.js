@@ -100,6 +100,23 @@ describe('TLS', () => {
   });
 });
 
+describe('without the optional odbc package', () => {
+  const env = { NODE_OPTIONS: `--import=${new URL('./hideOdbc.js', import.meta.url)}` };
+
+  it('starts if no source needs it', async (context) => {
+    const gateway = await stopAfterTest(context, startGateway({ sources, env }));
+    assert.equal((await fetch(`${gateway.url}/health`)).status, 200);
+  });
+
+  it('names the source that needs it', async () => {
+    const mes = { protocol: 'odbc', dialect: 'sqlite', connectionString: 'DSN=mes', tables: ['a'] };
+    await assert.rejects(
+      startGateway({ sources: { mes }, env }),
+      /sources\.mes: Cannot load the odbc package/,
+    );
+  });
+});
+
 describe('shutdown', () => {
   it('answers a request in progress, then exits with code 0', async (context) => {
     const server = await stopAfterTest(context, startOpcUaServer());

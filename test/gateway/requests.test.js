@@ -1,5 +1,8 @@
 // The HTTP side of /read: keys, unknown sources, limits, compression and cross-origin access.
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import http from 'node:http';
+import { json } from 'node:stream/consumers';
 import { after, before, describe, it } from 'node:test';
 import { MAX_ADDRESS_LENGTH, MAX_BODY_BYTES, MAX_ITEM_COUNT } from '../../gateway/limits.js';
 import { createKey, startGateway } from '../servers/gateway.js';
@@ -16,6 +19,17 @@ let gateway;
 
 const getReadUrl = () => `${gateway.getBaseUrl('line')}/read`;
 const postRead = (body, headers) => postJson(getReadUrl(), gateway.key, body, headers);
+
+function openReadRequest(headers) {
+  return http.request(getReadUrl(), {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${gateway.key}`,
+      'Content-Type': 'application/json',
+      ...headers,
+    },
+  });
+}
 
 before(async () => {
   server = await startOpcUaServer({
@@ -48,6 +62,17 @@ describe('POST /read', () => {
     );
   });
 
+  it('keeps the connection open between polls', async () => {
+    async function sendPoll() {
+      const request = openReadRequest();
+      request.on('response', (response) => response.resume()).end('{"items":[]}');
+      await once(request, 'close');
+      return request;
+    }
+    await sendPoll();
+    assert.equal((await sendPoll()).reusedSocket, true);
+  });
+
   it('answers 404 NOT_FOUND for an unknown source', async () => {
     const { status, error } = await readAddresses(gateway, 'constructor', []);
     assert.deepEqual([status, error.code], [404, 'NOT_FOUND']);
@@ -77,9 +102,10 @@ describe('POST /read', () => {
     assert.equal(items.length, MAX_ITEM_COUNT);
   });
 
-  it('answers 413 TOO_LARGE for a body over the limit', async () => {
-    const response = await postRead(' '.repeat(MAX_BODY_BYTES + 1));
-    assert.deepEqual([response.status, (await response.json()).error.code], [413, 'TOO_LARGE']);
+  it('answers 413 TOO_LARGE before receiving a body over the limit', async () => {
+    const request = openReadRequest({ 'Content-Length': MAX_BODY_BYTES + 1 });
+    const [response] = await once(request.end(), 'response');
+    assert.deepEqual([response.statusCode, (await json(response)).error.code], [413, 'TOO_LARGE']);
   });
 });
 
