@@ -48,5 +48,11 @@ export function useWorkspaceFile() {
     if (sharedAt) loadFile(() => ({ uri: getSharedFileUri() }));
   }, [getSharedFileUri, loadFile, sharedAt]);
 
-  return { ...result, chooseFile: () => loadFile(pickFile) };
+  function chooseFile() {
+    loadFile(pickFile);
+    // Modules are evaluated on first use. This slow one is evaluated while the picker is open.
+    require('../utils/workspaceFile/recordSchemas');
+  }
+
+  return { ...result, chooseFile };
 }

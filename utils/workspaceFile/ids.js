@@ -1,16 +1,18 @@
 // Stable UUIDs for the records of a workspace file: the same file gives the same ids on every phone.
-import { parse as parseUuid, v5 as createNameBasedUuid, validate as isUuid } from 'uuid';
+import { fromHex } from '@exodus/bytes/hex.js';
+import { v5 as createNameBasedUuid, validate as isUuid } from 'uuid';
 import { t } from '../../locales';
 import { WorkspaceFileError } from './WorkspaceFileError';
 
-// Changing this value would make every hand-written file look new to Merge.
-const NAMESPACE = parseUuid('c1b0f7de-52a4-4b6e-9d38-7e15a0c4f263');
-
-export function deriveId(workspaceId, name) {
-  return createNameBasedUuid(new TextEncoder().encode(`${workspaceId} ${name}`), NAMESPACE);
+/** Changing this derivation would make the records of every hand-written file look new to Merge. */
+export function createIdDeriver(workspaceId) {
+  // uuid's own parser refuses a GUID that lacks the version bits of RFC 9562.
+  const namespace = fromHex(workspaceId.replaceAll('-', ''));
+  return (name) => createNameBasedUuid(JSON.stringify(name), namespace);
 }
 
 export function createIdRegistry(workspaceId) {
+  const deriveId = createIdDeriver(workspaceId);
   const assignedIds = new Set();
   const derivedIds = new Map();
   const occurrenceCounts = new Map();
@@ -20,7 +22,7 @@ export function createIdRegistry(workspaceId) {
     if (isUuid(fileId)) return fileId.toLowerCase();
     // Every data point refers to a connection, and hashing is the slowest step of an import.
     const name = `${recordType} ${fileId}`;
-    if (!derivedIds.has(name)) derivedIds.set(name, deriveId(workspaceId, name));
+    if (!derivedIds.has(name)) derivedIds.set(name, deriveId(name));
     return derivedIds.get(name);
   }
 
@@ -29,7 +31,7 @@ export function createIdRegistry(workspaceId) {
     const name = `${recordType} ${naturalKey}`;
     const occurrence = occurrenceCounts.get(name) ?? 0;
     occurrenceCounts.set(name, occurrence + 1);
-    return deriveId(workspaceId, `${occurrence} ${name}`);
+    return deriveId(`${occurrence} ${name}`);
   }
 
   /** Returns the UUID of the record at `path`, from `fileId` or else from `naturalKey`. */

@@ -1,7 +1,7 @@
 // Works out what Merge and Replace would make of a workspace. A record that the file and the phone
 // both have takes the file's values and keeps the phone's id, which favourites, captures and gateway
 // keys refer to. Merge keeps the records that only the phone has; Replace removes them.
-import { deriveId } from './ids';
+import { createIdDeriver } from './ids';
 import { matchRecords } from './matchRecords';
 import { listFields } from './recordSchemas';
 
@@ -107,9 +107,10 @@ function createIdAssigner(workspace, isSameWorkspace) {
     ...poi.resources,
   ]);
   const usedIds = new Set([...workspace.connections, ...poiRecords].map(getId));
+  const deriveId = createIdDeriver(workspace.id);
   return (fileId) => {
-    let id = isSameWorkspace ? fileId : deriveId(workspace.id, fileId);
-    while (usedIds.has(id)) id = deriveId(workspace.id, id);
+    let id = isSameWorkspace ? fileId : deriveId(fileId);
+    while (usedIds.has(id)) id = deriveId(id);
     usedIds.add(id);
     return id;
   };
