@@ -56,17 +56,16 @@ describe('a server that needs encryption and a login', () => {
       variables: [{ address: ADDRESS, value: 1482 }],
     });
     const source = { protocol: 'opcua', endpoint: server.endpoint };
-    gateway = await startGateway({
-      logLevel: 'debug',
-      sources: {
-        line: { ...source, user },
-        newerPolicy: { ...source, user, securityPolicy: 'Aes256_Sha256_RsaPss' },
-        wrongPassword: { ...source, user: { ...user, password: createKey() } },
-        anonymous: source,
-        signedOnly: { ...source, user, security: 'Sign' },
-        unencrypted: { ...source, user, security: 'None' },
-      },
-    });
+    const sources = {
+      line: { ...source, user },
+      newerPolicy: { ...source, user, securityPolicy: 'Aes256_Sha256_RsaPss' },
+      wrongPassword: { ...source, user: { ...user, password: createKey() } },
+      anonymous: source,
+      signedOnly: { ...source, user, security: 'Sign' },
+      unencrypted: { ...source, user, security: 'None' },
+    };
+    gateway = await startGateway({ sources, logLevel: 'debug' });
+    for (const name of Object.keys(sources)) await getRefusalMessage(gateway, name);
     await trustServerCertificate(gateway);
   });
   after(() => Promise.all([gateway?.stop(), server?.stop()]));
