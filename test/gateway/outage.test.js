@@ -4,9 +4,11 @@ import { after, afterEach, before, beforeEach, describe, it } from 'node:test';
 import { startGateway } from '../servers/gateway.js';
 import { startOpcUaServer } from '../servers/opcUaServer.js';
 import { DATABASE_SKIP_REASON, startDatabase } from '../servers/postgres.js';
+import { startTcpProxy } from '../servers/tcpProxy.js';
 import {
   readAddress,
   readAddresses,
+  stopAfterTest,
   waitForSharedReadsToExpire,
   waitUntil,
   waitUntilConnected,
@@ -132,3 +134,23 @@ for (const [title, startServer, skip] of [
     });
   });
 }
+
+describe('a read that timed out during an outage', () => {
+  it('is never sent to the OPC UA server afterwards', async (context) => {
+    const server = await stopAfterTest(context, startOpcUaServer());
+    let sentText = '';
+    const target = { host: '127.0.0.1', port: new URL(server.endpoint).port };
+    const proxy = await startTcpProxy(target, (data) => (sentText += data));
+    context.after(() => proxy.kill());
+    proxy.freeze();
+    const line = { ...server.sourceConfig, endpoint: `opc.tcp://127.0.0.1:${proxy.port}` };
+    const gateway = await stopAfterTest(context, startGateway({ sources: { line } }));
+
+    assertTimeout(await readAddresses(gateway, 'line', ['ns=2;s=Tag.Abandoned']));
+    proxy.resume();
+    await waitUntilConnected(gateway, 'line');
+    await readAddress(gateway, 'line', 'ns=2;s=Tag.Current');
+
+    assert.deepEqual(sentText.match(/Tag\.(Abandoned|Current)/g), ['Tag.Current']);
+  });
+});

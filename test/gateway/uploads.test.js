@@ -11,6 +11,7 @@ import { createUnreachableSources, postJson, stopAfterTest, waitUntil } from './
 const MEGABYTE = 1024 * 1024;
 const SECONDS_PER_DAY = 24 * 60 * 60;
 const PNG = Buffer.concat([Buffer.from('89504e470d0a1a0a', 'hex'), randomBytes(100)]);
+const PART_HEADER = '--b\r\nContent-Disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n';
 const sources = await createUnreachableSources();
 
 function createMp4(sizeBytes = 1000) {
@@ -36,7 +37,7 @@ async function uploadFile(gateway, content, options = {}) {
 }
 
 /** Sends the start of an upload, and resolves with the open request once a partial file exists. */
-async function startUnfinishedUpload(gateway) {
+async function startUnfinishedUpload(gateway, chunks = [PART_HEADER, createMp4()]) {
   const request = http.request(getUploadUrl(gateway), {
     method: 'POST',
     headers: {
@@ -45,8 +46,7 @@ async function startUnfinishedUpload(gateway) {
     },
   });
   request.on('error', () => {}); // Every caller breaks the connection.
-  request.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n');
-  request.write(createMp4());
+  chunks.forEach((chunk) => request.write(chunk));
   await waitUntil(async () => (await listPartialFiles(gateway)).length === 1);
   return request;
 }
@@ -110,19 +110,18 @@ describe('uploads', () => {
     assert.equal((await postJson(getUploadUrl(gateway), gateway.key, {})).status, 400);
   });
 
-  it('leaves no file when the client disconnects', async () => {
-    const expectedFiles = await listFiles(gateway);
-    (await startUnfinishedUpload(gateway)).destroy();
-    await waitUntil(async () => (await listPartialFiles(gateway)).length === 0);
-    assert.deepEqual(await listFiles(gateway), expectedFiles);
-  });
-
-  it('leaves no file when the body ends before its closing boundary', async () => {
-    const expectedFiles = await listFiles(gateway);
-    (await startUnfinishedUpload(gateway)).end();
-    await waitUntil(async () => (await listPartialFiles(gateway)).length === 0);
-    assert.deepEqual(await listFiles(gateway), expectedFiles);
-  });
+  for (const [title, finishRequest, chunks] of [
+    ['the client disconnects within the file', (request) => request.destroy()],
+    ['the client disconnects before the file', (request) => request.destroy(), ['--b\r\n']],
+    ['the body ends before its closing boundary', (request) => request.end()],
+  ]) {
+    it(`leaves no file when ${title}`, async () => {
+      const expectedFiles = await listFiles(gateway);
+      finishRequest(await startUnfinishedUpload(gateway, chunks));
+      await waitUntil(async () => (await listPartialFiles(gateway)).length === 0);
+      assert.deepEqual(await listFiles(gateway), expectedFiles);
+    });
+  }
 
   it('removes a partial file after a crash', async () => {
     await startUnfinishedUpload(gateway);

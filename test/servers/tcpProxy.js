@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { findFreePort } from './resources.js';
 
-/** `target` is `{ host, port }`. */
-export async function startTcpProxy(target) {
+/** `target` is `{ host, port }`. `onClientData` receives each chunk that is sent to it. */
+export async function startTcpProxy(target, onClientData = () => {}) {
   const port = await findFreePort();
   const sockets = new Set();
   let isFrozen = false;
@@ -23,6 +23,7 @@ export async function startTcpProxy(target) {
 
   const server = createServer((client) => {
     const upstream = connect(target);
+    client.on('data', onClientData);
     forwardData(client, upstream);
     forwardData(upstream, client);
   });
