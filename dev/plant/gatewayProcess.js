@@ -1,7 +1,13 @@
 // Starts the real gateway in a child process, for the practice plant and the tests.
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { startServerProcess } from './serverProcess.js';
+
+/** Returns the Node flags of `npm run gateway`, so that benchmarks measure what a site runs. */
+async function readNodeFlags() {
+  const { scripts } = JSON.parse(await readFile(new URL('../../package.json', import.meta.url)));
+  return scripts.gateway.split(' ').filter((word) => word.startsWith('--'));
+}
 
 function waitUntilReady(child) {
   return new Promise((resolve) => {
@@ -16,6 +22,7 @@ export async function startGatewayProcess({ config, directory, env, onOutput }) 
   return startServerProcess({
     moduleUrl: new URL('../../gateway/main.js', import.meta.url),
     args: ['--config', configPath],
+    nodeFlags: await readNodeFlags(),
     env,
     onOutput,
     waitUntilReady,

@@ -11,7 +11,14 @@ process.on('exit', () => children.forEach((child) => child.kill('SIGKILL')));
  * Starts the module at `moduleUrl`. `waitUntilReady(child)` runs after every start, and resolves
  * once the server accepts connections. `onOutput` receives the child's stdout and stderr.
  */
-export async function startServerProcess({ moduleUrl, args = [], env, waitUntilReady, onOutput }) {
+export async function startServerProcess({
+  moduleUrl,
+  args = [],
+  nodeFlags = [],
+  env,
+  waitUntilReady,
+  onOutput,
+}) {
   let child;
   let exitPromise;
   let state = 'stopped';
@@ -25,7 +32,7 @@ export async function startServerProcess({ moduleUrl, args = [], env, waitUntilR
   async function start() {
     child = fork(moduleUrl, args, {
       env: { ...process.env, ...env },
-      execArgv: [],
+      execArgv: nodeFlags,
       serialization: 'advanced',
       silent: true,
     });
