@@ -1,4 +1,4 @@
-// The root stack. Without a workspace only setup and import are reachable.
+// The root stack. Setup closes by itself once a workspace is open.
 import {
   DarkTheme,
   DefaultTheme,
@@ -8,7 +8,6 @@ import {
 import { StatusBar } from 'expo-status-bar';
 import { ToastHost } from '../components/kit';
 import { useTheme } from '../contexts/ThemeContext';
-import { useAppEffects } from '../hooks/useAppEffects';
 import { useHasWorkspace } from '../hooks/useHasWorkspace';
 import SaveFailureBanner from '../screens/SaveFailureBanner';
 
@@ -17,16 +16,12 @@ export { default as ErrorBoundary } from '../screens/UnexpectedErrorScreen';
 export default function RootLayout() {
   const { colors, isDark } = useTheme();
   const hasWorkspace = useHasWorkspace();
-  useAppEffects();
 
   return (
     <NavigationThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
-        <Stack.Protected guard={hasWorkspace}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="poi/[id]" />
-        </Stack.Protected>
+        <Stack.Screen name="(tabs)" />
         <Stack.Protected guard={!hasWorkspace}>
           <Stack.Screen name="setup" />
         </Stack.Protected>

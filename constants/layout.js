@@ -7,6 +7,9 @@ export const CARD_SHADOW = '0px 1px 3px rgba(0, 0, 0, 0.1)';
 // Large enough for a gloved thumb.
 export const TOUCH_TARGET = 48;
 
+// Below this height, as on a phone in landscape, headers and footers are kept small.
+export const SHORT_WINDOW_HEIGHT = 500;
+
 // Keeps lists and forms readable in landscape and on a mirrored TV.
 export const MAX_CONTENT_WIDTH = 760;
 

@@ -2,8 +2,7 @@
 import { useState } from 'react';
 import { useLocalSearchParams } from 'expo-router';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, ConfirmDialog, Screen } from '../components/kit';
-import { useLeaveScreen } from '../hooks/useLeaveScreen';
+import { Button, ConfirmDialog, Screen, goBack } from '../components/kit';
 import { t } from '../locales';
 import { deleteCapture } from '../store/captureFiles';
 import { selectVisibleCaptures } from '../store/captures';
@@ -15,7 +14,6 @@ import ShareSection from './recordings/ShareSection';
 
 export default function CaptureScreen() {
   const dispatch = useDispatch();
-  const leaveScreen = useLeaveScreen();
   const { id } = useLocalSearchParams();
   const capture = useSelector(selectVisibleCaptures).find((candidate) => candidate.id === id);
   // undefined, 'confirming' or 'confirmed'.
@@ -23,7 +21,7 @@ export default function CaptureScreen() {
   const [confirmDeletion, isDeleting] = useCaptureAction(async () => {
     setDeletionStep('confirmed');
     await dispatch(deleteCapture(capture));
-    leaveScreen();
+    goBack();
   }, 'deleteFailed');
 
   if (!capture) {
@@ -34,7 +32,7 @@ export default function CaptureScreen() {
     );
   }
   return (
-    <Screen title={capture.title} subtitle={capture.poiName} onBack={leaveScreen}>
+    <Screen title={capture.title} subtitle={capture.poiName}>
       <CaptureMedia capture={capture} heightRatio={0.55} />
       <ShareSection capture={capture} />
       <DetailsSection capture={capture} />

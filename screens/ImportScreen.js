@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import { useSelector } from 'react-redux';
 import { Button, Card, EmptyState, Row, Screen, Section, Text } from '../components/kit';
 import { GAP } from '../constants/layout';
-import { useLeaveScreen } from '../hooks/useLeaveScreen';
 import { useWorkspaceFile } from '../hooks/useWorkspaceFile';
 import { t } from '../locales';
 import { selectIsConfigurator } from '../store/role';
@@ -31,12 +30,10 @@ function FileErrorCard({ error }) {
   );
 }
 
-function FileImport({ onBack }) {
+function FileImport() {
   const { chooseFile, isReading, fileWorkspace, error } = useWorkspaceFile();
   if (fileWorkspace)
-    return (
-      <ImportPreview fileWorkspace={fileWorkspace} onChooseFile={chooseFile} onBack={onBack} />
-    );
+    return <ImportPreview fileWorkspace={fileWorkspace} onChooseFile={chooseFile} />;
 
   const footer = (
     <Button
@@ -47,7 +44,7 @@ function FileImport({ onBack }) {
     />
   );
   return (
-    <Screen title={t('import.title')} footer={footer} onBack={onBack}>
+    <Screen title={t('import.title')} footer={footer}>
       {error ? (
         <FileErrorCard error={error} />
       ) : (
@@ -68,10 +65,9 @@ function FileImport({ onBack }) {
 
 export default function ImportScreen() {
   const isConfigurator = useSelector(selectIsConfigurator);
-  const leaveScreen = useLeaveScreen();
-  if (isConfigurator) return <FileImport onBack={leaveScreen} />;
+  if (isConfigurator) return <FileImport />;
   return (
-    <Screen title={t('import.title')} isScrollable={false} onBack={leaveScreen}>
+    <Screen title={t('import.title')} isScrollable={false}>
       <EmptyState
         icon="lock-closed-outline"
         title={t('access.floorTitle')}

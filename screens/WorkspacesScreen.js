@@ -13,7 +13,6 @@ import {
   Row,
   Screen,
 } from '../components/kit';
-import { useLeaveScreen } from '../hooks/useLeaveScreen';
 import { t } from '../locales';
 import { selectIsConfigurator } from '../store/role';
 import { selectActiveWorkspace, selectWorkspaces } from '../store/selectors';
@@ -102,19 +101,13 @@ function WorkspaceCard({ workspace, canManage }) {
 export default function WorkspacesScreen() {
   const workspaces = useSelector(selectWorkspaces);
   const isConfigurator = useSelector(selectIsConfigurator);
-  const leaveScreen = useLeaveScreen();
   const [isCreating, setIsCreating] = useState(false);
 
   const footer = isConfigurator && (
     <Button icon="add" label={t('setup.create')} onPress={() => setIsCreating(true)} />
   );
   return (
-    <Screen
-      title={t('workspaces.title')}
-      isScrollable={workspaces.length > 0}
-      footer={footer}
-      onBack={leaveScreen}
-    >
+    <Screen title={t('workspaces.title')} isScrollable={workspaces.length > 0} footer={footer}>
       {workspaces.length === 0 && (
         <EmptyState
           icon="business-outline"

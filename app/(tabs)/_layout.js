@@ -1,12 +1,17 @@
 // The tab bar.
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/kit';
 import { FONTS } from '../../constants/fonts';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useHasWorkspace } from '../../hooks/useHasWorkspace';
 import { t } from '../../locales';
 
 const TAB_BAR_HEIGHT = 56;
+
+// A label may overlap its tab's padding, so that "Recordings" fits at 320 points.
+const LABEL_STYLE = { fontFamily: FONTS.semiBold, fontWeight: 'normal', minWidth: 60 };
 
 const TABS = [
   { name: 'index', icon: 'list-outline', focusedIcon: 'list' },
@@ -19,6 +24,8 @@ const TABS = [
 export default function TabsLayout() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  if (!useHasWorkspace()) return <Redirect href="/setup" />;
+
   return (
     <Tabs
       screenOptions={{
@@ -26,7 +33,7 @@ export default function TabsLayout() {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.faint,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontFamily: FONTS.semiBold, fontWeight: 'normal' },
+        tabBarLabelStyle: LABEL_STYLE,
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           backgroundColor: colors.card,

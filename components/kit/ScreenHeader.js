@@ -1,13 +1,11 @@
 // The two headers: a large title for tab screens, and a bar with Back for pushed screens.
 import { View, useWindowDimensions } from 'react-native';
 import { router } from 'expo-router';
-import { CONTENT_COLUMN, TOUCH_TARGET } from '../../constants/layout';
+import { CONTENT_COLUMN, SHORT_WINDOW_HEIGHT, TOUCH_TARGET } from '../../constants/layout';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { t } from '../../locales';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-const SHORT_WINDOW_HEIGHT = 500;
 
 /** A screen opened by a link has no history, so Back leads to Browse. */
 export function goBack() {

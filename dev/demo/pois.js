@@ -8,7 +8,7 @@ export const DEMO_POIS = [
     type: 'machine',
     area: 'Bottling',
     codeValue: 'FILLER-2',
-    description: 'Rotary filler with 48 valves, for 0.5 L and 1 L PET bottles.',
+    description: 'Rotary filler with 48 valves, for half-litre and one-litre PET bottles.',
     points: [
       ['Line speed', 'bpm', 0, 380, 520, createSineSignal(430, 480, 50)],
       ['Bowl pressure', 'bar', 2, 2.4, 3.6, createRandomWalkSignal(2.7, 3.3)],

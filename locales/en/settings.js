@@ -41,7 +41,7 @@ export default {
       isSoundEnabled: 'Sound',
       isSoundEnabledHint: 'Beep when a code is read',
       isVibrationEnabled: 'Vibration',
-      isVibrationEnabledHint: 'Vibrate when a code is read',
+      isVibrationEnabledHint: 'Vibrate on a scan or an alarm',
       isWifiOnly: 'Upload on Wi-Fi only',
       isWifiOnlyHint: 'Recordings wait for Wi-Fi',
       isDiagnosticsEnabled: 'Diagnostics',

@@ -5,12 +5,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FormProvider } from 'react-hook-form';
 import { FormScrollView } from '../../components/form';
 import { Banner, Button, ConfirmDialog, Screen, goBack } from '../../components/kit';
-import { GUTTER } from '../../constants/layout';
+import { GUTTER, SHORT_WINDOW_HEIGHT } from '../../constants/layout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../locales';
 import { FieldError } from '../../utils/FieldError';
-
-const MIN_HEIGHT_FOR_FOOTER = 500;
 
 /**
  * `onSubmit(values)` may throw; after it succeeds, `onSubmitted` leaves the screen. `deletion` is
@@ -57,7 +55,7 @@ export default function EditorScreen({
   );
   // In landscape, a footer above the keyboard would leave no height for the field.
   const buttonSlot =
-    height < MIN_HEIGHT_FOR_FOOTER ? { actions: submitButton } : { footer: submitButton };
+    height < SHORT_WINDOW_HEIGHT ? { actions: submitButton } : { footer: submitButton };
   return (
     <Screen isScrollable={false} {...buttonSlot} {...headerProps}>
       {errors.root && <Banner tone="danger" message={errors.root.message} style={styles.error} />}

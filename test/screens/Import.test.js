@@ -1,4 +1,3 @@
-import '../support/loadTextDecoding';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { setRole } from '../../store/role';
 import { getIncomingRoute } from '../../utils/incomingUrl';

@@ -1,4 +1,3 @@
-import '../support/loadTextDecoding';
 import { View } from 'react-native';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { setRole } from '../../store/role';

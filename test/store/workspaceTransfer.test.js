@@ -1,4 +1,3 @@
-import '../support/loadTextDecoding';
 import { readFileSync } from 'node:fs';
 import { MAX_FILE_BYTES } from '../../constants/workspaceFile';
 import { AccessError } from '../../store/access';

@@ -1,4 +1,3 @@
-import '../../support/loadTextDecoding';
 import fc from 'fast-check';
 import { planImport } from '../../../utils/workspaceFile/importPlan';
 import { parseWorkspaceFile } from '../../../utils/workspaceFile/parseFile';

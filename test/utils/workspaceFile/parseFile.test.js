@@ -1,4 +1,3 @@
-import '../../support/loadTextDecoding';
 import fc from 'fast-check';
 import { WorkspaceFileError } from '../../../utils/workspaceFile/WorkspaceFileError';
 import { parseWorkspaceFile } from '../../../utils/workspaceFile/parseFile';

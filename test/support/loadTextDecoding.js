@@ -1,7 +1,0 @@
-// Import this first in a test that reads a workspace file. @exodus/bytes takes Node's global Buffer
-// to mean that TextDecoder is Node's, but under Jest it is Expo's. Loaded without Buffer, the library
-// uses its own decoders, as it does on a phone.
-const { Buffer } = globalThis;
-delete globalThis.Buffer;
-require('@exodus/bytes/encoding-lite.js');
-globalThis.Buffer = Buffer;
