@@ -79,7 +79,7 @@ async function printSummary(host) {
     ? WORKSPACE_PATH
     : await writeWorkspaceCopy(gatewayUrl, DATA_DIRECTORY);
   console.log(`
-  App        http://${host}:${APP_PORT}
+  App        http://${isLoopback ? 'localhost' : host}:${APP_PORT}
   Gateway    ${gatewayUrl}/sources/${SOURCE_NAME}
   Key        ${GATEWAY_KEY}
   Workspace  ${workspacePath}
