@@ -1,5 +1,5 @@
 // Provides the session of the POI on screen to its tiles and charts.
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 
 export const PoiSessionContext = createContext(null);
 
@@ -10,5 +10,6 @@ export function useSession() {
 /** Renders the caller again only when `selectPart(snapshot)` changes identity. */
 export function useSnapshot(selectPart = (snapshot) => snapshot) {
   const session = useSession();
-  return useSyncExternalStore(session.subscribe, () => selectPart(session.getSnapshot()));
+  const getPart = useCallback(() => selectPart(session.getSnapshot()), [session, selectPart]);
+  return useSyncExternalStore(session.subscribe, getPart);
 }

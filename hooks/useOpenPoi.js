@@ -19,14 +19,16 @@ export function usePrefetchPoi() {
   );
 }
 
-/** Returns a function that opens a POI. The first read travels while the screen mounts. */
+/** Returns a function that opens a POI. A screen that mounts with its values renders once, not twice. */
 export function useOpenPoi() {
   const prefetchPoi = usePrefetchPoi();
+  const sessionFactory = useSessionFactory();
   return useCallback(
-    (poi) => {
+    async (poi) => {
       prefetchPoi(poi);
+      await sessionFactory.waitForPrefetch();
       router.navigate(`/poi/${poi.id}`);
     },
-    [prefetchPoi],
+    [prefetchPoi, sessionFactory],
   );
 }

@@ -2,15 +2,16 @@
 import { StyleSheet, Text, View } from 'react-native';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useTextColorStyles } from './Text';
 
 export function Icon({ name, size = 22, color = 'text' }) {
-  const { colors } = useTheme();
+  const colorStyles = useTextColorStyles();
   // The font is loaded at start-up, so a glyph needs none of the library's three wrapper components.
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, { fontSize: size, color: colors[color] }]}
+      style={[styles.glyph, colorStyles[color], { fontSize: size }]}
     >
       {String.fromCodePoint(Ionicons.glyphMap[name])}
     </Text>

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GUTTER } from '../../constants/layout';
 import { useSession, useSnapshot } from '../../contexts/PoiSessionContext';
 import { PointTile } from './PointTile';
+import { createTileLayout } from './tileStyles';
 
 const TILE_GAP = 10;
 const MIN_TILE_WIDTH = 136;
@@ -42,6 +43,7 @@ export function TileGrid({ points, width, footer, onSelect }) {
   const fittingCount = Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + TILE_GAP));
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
   const tileWidth = Math.floor(rowWidth / columnCount) - TILE_GAP;
+  const layout = useMemo(() => createTileLayout(tileWidth, fontScale), [tileWidth, fontScale]);
   const rows = useMemo(() => splitIntoRows(points, columnCount), [points, columnCount]);
 
   const renderRow = useCallback(
@@ -52,14 +54,13 @@ export function TileGrid({ points, width, footer, onSelect }) {
             key={point.id}
             point={point}
             pointIndex={row.firstIndex + columnIndex}
-            width={tileWidth}
-            fontScale={fontScale}
+            layout={layout}
             onSelect={onSelect}
           />
         ))}
       </View>
     ),
-    [tileWidth, fontScale, onSelect],
+    [layout, onSelect],
   );
 
   return (
