@@ -1,11 +1,11 @@
 // Returns the session of `poi`, which polls and keeps the screen awake while the route is focused.
 import { useCallback, useMemo } from 'react';
-import { useFocusEffect } from 'expo-router';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../contexts/ServicesContext';
 import { useSessionFactory } from '../contexts/SessionFactoryContext';
 import { selectConnections } from '../store/selectors';
 import { buildSessionOptions } from '../store/sessionOptions';
+import { useEffectWhileFocused } from './useEffectWhileFocused';
 
 export function usePoiSession(poi) {
   const dispatch = useDispatch();
@@ -17,9 +17,9 @@ export function usePoiSession(poi) {
     [sessionFactory, dispatch, poi, connections],
   );
 
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => sessionFactory.focusSession(session), [sessionFactory, session]),
   );
-  useFocusEffect(acquireWakeLock);
+  useEffectWhileFocused(acquireWakeLock);
   return session;
 }

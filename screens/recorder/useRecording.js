@@ -1,9 +1,9 @@
 // Starts and stops the recording of a POI Detail screen, and presents its outcome. Leaving the
 // screen in any way stops and saves, so nothing is recorded without the Stop button in view.
 import { useCallback, useRef, useState } from 'react';
-import { useFocusEffect } from 'expo-router';
 import { useDispatch } from 'react-redux';
 import { hideToast, showToast } from '../../components/kit';
+import { useEffectWhileFocused } from '../../hooks/useEffectWhileFocused';
 import { t } from '../../locales';
 import { recordScreen } from '../../store/recorder';
 import { reportCaptureError, showSavedToast } from '../recordings/captureFeedback';
@@ -26,7 +26,7 @@ export function useRecording(poi, tools) {
   const stop = useCallback(() => controllerRef.current?.abort(), []);
   const closePreview = useCallback(() => setPreview(undefined), []);
 
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => {
       isFocusedRef.current = true;
       return () => {
