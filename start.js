@@ -1,7 +1,7 @@
 // Loads the stored state, then mounts the router inside the providers.
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { registerRootComponent } from 'expo';
-import { useFonts } from 'expo-font';
+import { loadAsync as loadFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { Provider as StoreProvider, useSelector } from 'react-redux';
@@ -19,20 +19,21 @@ function StoredThemeProvider({ children }) {
   return <ThemeProvider preference={preference}>{children}</ThemeProvider>;
 }
 
-export function AppProviders({ services, children }) {
+/** Resolves with `{ store }` or `{ error }`. A font that fails to load leaves the system's in use. */
+export async function loadApp(services) {
+  const [storeResult] = await Promise.allSettled([loadStore(services), loadFonts(FONT_ASSETS)]);
+  return { store: storeResult.value, error: storeResult.reason };
+}
+
+/** `initialLoad` is a promise from loadApp. */
+export function AppProviders({ services, initialLoad, children }) {
   const [{ store, error }, setLoadResult] = useState({});
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const sessionFactory = useMemo(() => createSessionFactory(services), [services]);
-  const isReady = Boolean((store || error) && (areFontsLoaded || fontError));
+  const isReady = Boolean(store || error);
 
-  const loadState = useCallback(() => {
-    loadStore(services).then(
-      (loadedStore) => setLoadResult({ store: loadedStore }),
-      (loadError) => setLoadResult({ error: loadError }),
-    );
-  }, [services]);
-
-  useEffect(loadState, [loadState]);
+  useEffect(() => {
+    initialLoad.then(setLoadResult);
+  }, [initialLoad]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -42,7 +43,7 @@ export function AppProviders({ services, children }) {
   if (error) {
     return (
       <ThemeProvider preference="system">
-        <LoadFailureScreen error={error} onRetry={loadState} />
+        <LoadFailureScreen error={error} onRetry={() => loadApp(services).then(setLoadResult)} />
       </ThemeProvider>
     );
   }
@@ -58,11 +59,13 @@ export function AppProviders({ services, children }) {
 }
 
 export function startApp(services) {
+  // Storage and fonts load while the router's modules are evaluated.
+  const initialLoad = loadApp(services);
   const routes = require.context('./app');
   SplashScreen.preventAutoHideAsync();
   registerRootComponent(function Sightglass() {
     return (
-      <AppProviders services={services}>
+      <AppProviders services={services} initialLoad={initialLoad}>
         <ExpoRoot context={routes} />
       </AppProviders>
     );

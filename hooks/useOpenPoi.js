@@ -1,10 +1,10 @@
 // Opens POI Detail for a POI of the open workspace.
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { router } from 'expo-router';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useSessionFactory } from '../contexts/SessionFactoryContext';
 import { selectConnections } from '../store/selectors';
-import { buildSessionOptions } from '../store/sessionOptions';
+import { buildSessionOptions, preloadGatewayKeys } from '../store/sessionOptions';
 
 /** Returns a function that starts reading a POI that is about to open. */
 export function usePrefetchPoi() {
@@ -19,16 +19,20 @@ export function usePrefetchPoi() {
   );
 }
 
-/** Returns a function that opens a POI. A screen that mounts with its values renders once, not twice. */
+/** Returns a function that opens a POI. The first read travels while the screen mounts. */
 export function useOpenPoi() {
+  const store = useStore();
+  const connections = useSelector(selectConnections);
   const prefetchPoi = usePrefetchPoi();
-  const sessionFactory = useSessionFactory();
+
+  useEffect(() => store.dispatch(preloadGatewayKeys(connections)), [store, connections]);
+
   return useCallback(
-    async (poi) => {
+    (poi) => {
       prefetchPoi(poi);
-      await sessionFactory.waitForPrefetch();
-      router.navigate(`/poi/${poi.id}`);
+      // The request leaves in a microtask, which a render in this task would delay.
+      setTimeout(() => router.navigate(`/poi/${poi.id}`));
     },
-    [prefetchPoi, sessionFactory],
+    [prefetchPoi],
   );
 }

@@ -4,8 +4,6 @@ import { createReadingCache } from './readingCache';
 
 // A prefetch stops by itself when no screen takes it over.
 const PREFETCH_TIMEOUT_MS = 900;
-// Too short to notice, and long enough for a gateway on the plant network to answer.
-const FIRST_RESPONSE_TIMEOUT_MS = 80;
 
 /** `options` of both methods are those of createPoiSession that depend on the POI and the store. */
 export function createSessionFactory({ appState, clock, files, network }) {
@@ -31,20 +29,6 @@ export function createSessionFactory({ appState, clock, files, network }) {
         cancelTimer: clock.startTimer(cancelPrefetch, PREFETCH_TIMEOUT_MS),
       };
       session.setVisible(true);
-    },
-
-    /** Resolves once the prefetch has its first response, or after FIRST_RESPONSE_TIMEOUT_MS. */
-    async waitForPrefetch() {
-      const session = prefetch?.session;
-      if (!session?.hasPendingRead()) return;
-      let cleanUps;
-      await new Promise((resolve) => {
-        cleanUps = [
-          clock.startTimer(resolve, FIRST_RESPONSE_TIMEOUT_MS),
-          session.subscribe(() => session.hasPendingRead() || resolve()),
-        ];
-      });
-      for (const cleanUp of cleanUps) cleanUp();
     },
 
     getSession: (options) =>

@@ -41,7 +41,9 @@ function parseItem(item) {
  * timeout and aborts through `signal`, because the native XHR timeout differs between platforms.
  */
 export async function readItems(connection, items, { signal } = {}) {
-  const options = { signal, headers: buildAuthHeaders(connection), validateStatus: null };
+  // Axios's default Accept header would add 30 bytes to every poll.
+  const headers = { Accept: '*/*', ...buildAuthHeaders(connection) };
+  const options = { signal, headers, validateStatus: null };
   const { status, data } = await axios
     .post(`${connection.baseUrl}/read`, { items }, options)
     .catch((error) => {

@@ -3,9 +3,26 @@
 import { getOrigin } from '../utils/urls';
 import { assertCanEdit } from './access';
 
+const SECRET_REF_PREFIX = 'gateway-key.';
+
 /** The `secretRef` of a connection. It is always derived, never taken from a file. */
 export function buildSecretRef(workspaceId, connectionId) {
-  return `gateway-key.${workspaceId}.${connectionId}`;
+  return `${SECRET_REF_PREFIX}${workspaceId}.${connectionId}`;
+}
+
+/** Wraps `secrets` so that a gateway key is read once, and a request need not wait for the keychain. */
+export function cacheGatewayKeys(secrets) {
+  const cachedValues = new Map();
+  return {
+    async getSecret(name) {
+      const value = cachedValues.get(name) ?? (await secrets.getSecret(name));
+      if (name.startsWith(SECRET_REF_PREFIX)) cachedValues.set(name, value);
+      return value;
+    },
+    setSecret: (name, value) =>
+      secrets.setSecret(name, value).finally(() => cachedValues.delete(name)),
+    deleteSecret: (name) => secrets.deleteSecret(name).finally(() => cachedValues.delete(name)),
+  };
 }
 
 /** Resolves with the key of `connection`, or undefined. */
@@ -20,11 +37,8 @@ export function loadGatewayKey(connection) {
 export function saveGatewayKey(connection, key) {
   return async (dispatch, getState, { secrets }) => {
     assertCanEdit(getState());
-    if (key === undefined) await secrets.deleteSecret(connection.secretRef);
-    else
-      await secrets.setSecret(
-        connection.secretRef,
-        JSON.stringify({ origin: getOrigin(connection.baseUrl), key }),
-      );
+    if (key === undefined) return secrets.deleteSecret(connection.secretRef);
+    const origin = getOrigin(connection.baseUrl);
+    return secrets.setSecret(connection.secretRef, JSON.stringify({ origin, key }));
   };
 }

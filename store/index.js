@@ -6,6 +6,7 @@ import { capturesReducer } from './captures';
 import { connectionStatusReducer } from './connectionStatus';
 import { createDiagnosticsMiddleware, logDiagnostic } from './diagnostics';
 import { favouritesReducer } from './favourites';
+import { cacheGatewayKeys } from './gatewayKeys';
 import { createOrphanCleanup } from './orphanCleanup';
 import { loadPersistence } from './persistence';
 import { recorderReducer } from './recorder';
@@ -17,7 +18,8 @@ import { uploadProgressReducer } from './uploads/status';
 import { workspacesReducer } from './workspaces';
 
 /** Rejects when the stored state cannot be read. No store exists then, so nothing can overwrite it. */
-export async function loadStore(services) {
+export async function loadStore(baseServices) {
+  const services = { ...baseServices, secrets: cacheGatewayKeys(baseServices.secrets) };
   const persistence = await loadPersistence(services, {
     captures: capturesReducer,
     favourites: favouritesReducer,

@@ -6,14 +6,26 @@ import { loadGatewayKey } from './gatewayKeys';
 import { selectActiveWorkspace } from './selectors';
 import { selectSettings } from './settings';
 
+// An unreadable key is treated as none: the gateway's AUTH error then asks for it again.
+function loadKeyIfReadable(connection) {
+  return (dispatch) => dispatch(loadGatewayKey(connection)).catch(() => undefined);
+}
+
+export function preloadGatewayKeys(connections) {
+  return (dispatch) => {
+    for (const connection of connections) {
+      if (connection.secretRef) dispatch(loadKeyIfReadable(connection));
+    }
+  };
+}
+
 export function buildSessionOptions(poi, connections) {
   return (dispatch, getState, services) => {
     const workspace = selectActiveWorkspace(getState());
 
     function createReader(connection) {
       if (workspace.isDemo) return (items) => services.demo.readItems(connection, items);
-      // An unreadable key is treated as none: the gateway's AUTH error then asks for it again.
-      const keyPromise = dispatch(loadGatewayKey(connection)).catch(() => undefined);
+      const keyPromise = dispatch(loadKeyIfReadable(connection));
       return async (items, options) => {
         const key = await keyPromise;
         if (options.signal.aborted) return [];

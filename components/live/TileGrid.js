@@ -69,7 +69,7 @@ export function TileGrid({ points, width, footer, onSelect }) {
       renderItem={renderRow}
       initialNumToRender={Math.max(
         2,
-        Math.ceil((height - APPROXIMATE_CHROME_HEIGHT) / APPROXIMATE_ROW_HEIGHT),
+        Math.round((height - APPROXIMATE_CHROME_HEIGHT) / APPROXIMATE_ROW_HEIGHT),
       )}
       windowSize={5}
       ListFooterComponent={footer}

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChartList } from '../../components/charts/ChartList';
 import { EmptyState } from '../../components/kit';
+import { FirstResponseGate } from '../../components/live/FirstResponseGate';
 import { PointDetailsDialog } from '../../components/live/PointDetailsDialog';
 import { TileGrid } from '../../components/live/TileGrid';
 import { GUTTER } from '../../constants/layout';
@@ -27,16 +28,18 @@ export default function DataTab({ poi, canEdit, width, isWide }) {
   return (
     <View style={styles.panes}>
       <View style={{ width: gridWidth }}>
-        <TileGrid
-          points={poi.dataPoints}
-          width={gridWidth}
-          footer={isSplit ? undefined : charts}
-          onSelect={setSelectedIndex}
-        />
+        <FirstResponseGate>
+          <TileGrid
+            points={poi.dataPoints}
+            width={gridWidth}
+            footer={isSplit ? undefined : charts}
+            onSelect={setSelectedIndex}
+          />
+        </FirstResponseGate>
       </View>
       {isSplit && (
         <ScrollView tabIndex={0} contentContainerStyle={styles.chartPane}>
-          {charts}
+          <FirstResponseGate>{charts}</FirstResponseGate>
         </ScrollView>
       )}
       {poi.dataPoints[selectedIndex] && (

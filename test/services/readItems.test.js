@@ -19,7 +19,7 @@ test.each([
   expect(axios.post).toHaveBeenLastCalledWith(
     `${BASE_URL}/read`,
     { items: ITEMS },
-    expect.objectContaining({ headers }),
+    expect.objectContaining({ headers: { Accept: '*/*', ...headers } }),
   );
 });
 

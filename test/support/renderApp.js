@@ -1,6 +1,6 @@
 // Renders the whole app, with its real routes and store, on fake services.
 import { renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { AppProviders } from '../../start';
+import { AppProviders, loadApp } from '../../start';
 import { flushState } from '../../store/saveStatus';
 import { createFakeServices } from '../fakes/services';
 import { createTestStore } from './store';
@@ -16,7 +16,12 @@ export async function renderApp({
     const store = await createTestStore({ services, workspace, actions });
     await store.dispatch(flushState());
   }
-  const wrapper = ({ children }) => <AppProviders services={services}>{children}</AppProviders>;
+  const initialLoad = loadApp(services);
+  const wrapper = ({ children }) => (
+    <AppProviders services={services} initialLoad={initialLoad}>
+      {children}
+    </AppProviders>
+  );
   renderRouter('./app', { initialUrl: url, wrapper });
   await waitFor(() => expect(screen.toJSON()).not.toBeNull());
   return services;
