@@ -8,16 +8,17 @@ import PoiDetailContent from './poiDetail/PoiDetailContent';
 import Recorder from './recorder/Recorder';
 import RecorderBar from './recorder/RecorderBar';
 
-export default function PoiDetailScreen() {
-  const { id } = useLocalSearchParams();
-  const poi = useSelector((state) => selectPoi(state, id));
-  if (!poi)
-    return (
-      <NotFoundScreen title={t('poiDetail.notFoundTitle')} message={t('poiDetail.notFound')} />
-    );
+export function PoiDetail({ poi }) {
   return (
-    <Recorder key={poi.id} poi={poi}>
+    <Recorder poi={poi}>
       <PoiDetailContent poi={poi} footer={<RecorderBar />} />
     </Recorder>
   );
+}
+
+export default function PoiDetailScreen() {
+  const { id } = useLocalSearchParams();
+  const poi = useSelector((state) => selectPoi(state, id));
+  if (poi) return <PoiDetail key={poi.id} poi={poi} />;
+  return <NotFoundScreen title={t('poiDetail.notFoundTitle')} message={t('poiDetail.notFound')} />;
 }
