@@ -1,5 +1,5 @@
 // The searchable list of POIs, grouped by area.
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { router } from 'expo-router';
 import { useDispatch, useSelector } from 'react-redux';
@@ -23,10 +23,13 @@ import { searchPoisByArea } from '../utils/poiSearch';
 
 const openPoiEditor = () => router.push('/poi-editor');
 
+// Keyed by index, so that a keystroke updates the mounted rows and does not replace them.
+const getRowKey = (row, index) => String(index);
+
 function buildRows(searchIndex, query) {
   return searchPoisByArea(searchIndex, query).flatMap(({ area, pois }) => [
-    { key: `area-${pois[0].area}`, area },
-    ...pois.map((poi) => ({ key: poi.id, poi })),
+    { area },
+    ...pois.map((poi) => ({ poi })),
   ]);
 }
 
@@ -37,6 +40,12 @@ function PoiList({ query }) {
   const favouriteIds = useSelector(selectFavouriteIds);
   const rows = useMemo(() => buildRows(searchIndex, query), [searchIndex, query]);
   const toggleStar = useCallback((poi) => dispatch(toggleFavourite(poi.id)), [dispatch]);
+
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   function renderRow({ item: { area, poi } }) {
     if (!poi) {
@@ -71,7 +80,9 @@ function PoiList({ query }) {
     <FlatList
       data={rows}
       renderItem={renderRow}
-      windowSize={5}
+      ref={listRef}
+      keyExtractor={getRowKey}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
@@ -81,14 +92,13 @@ function PoiList({ query }) {
 
 function SearchablePoiList() {
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const list = useMemo(() => <PoiList query={deferredQuery} />, [deferredQuery]);
+
   return (
     <>
       <View style={styles.search}>
         <SearchField label={t('browse.search')} value={query} onChangeText={setQuery} />
       </View>
-      {list}
+      <PoiList query={query} />
     </>
   );
 }

@@ -2,7 +2,9 @@
 import { scaleLinear } from 'd3-scale';
 
 export function selectWindow(samples, startTime, endTime) {
-  return samples.filter(({ t }) => t >= startTime && t <= endTime);
+  const startIndex = samples.findIndex(({ t }) => t >= startTime);
+  const endIndex = samples.findLastIndex(({ t }) => t <= endTime);
+  return startIndex === -1 ? [] : samples.slice(startIndex, endIndex + 1);
 }
 
 export function listLimits(seriesList) {

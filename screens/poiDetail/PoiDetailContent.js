@@ -78,7 +78,7 @@ export default function PoiDetailContent({ poi, footer }) {
             <InfoTab poi={poi} />
           </ScrollView>
         )}
-        <ProblemList onEnterKey={canEdit ? openConnections : undefined} />
+        {tab === 'data' && <ProblemList onEnterKey={canEdit ? openConnections : undefined} />}
       </Screen>
     </PoiSessionContext>
   );

@@ -2,7 +2,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { MAX_LABEL_COUNT } from '../../constants/scanning';
 import { buildPoi } from '../support/builders';
 import { renderApp } from '../support/renderApp';
-import { boiler, filler, pressButton, renderScan } from '../support/renderScan';
+import { boiler, filler, renderScan } from '../support/renderScan';
+import { pressButton } from '../support/userActions';
 
 const capper = buildPoi({ name: 'Capper', codeValue: 'CAPPER-1' });
 

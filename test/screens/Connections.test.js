@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { saveGatewayKey } from '../../store/gatewayKeys';
 import { setRole } from '../../store/role';
 import { buildConnection, buildDataPoint, buildPoi, buildWorkspace } from '../support/builders';
-import { fillField, pressButton } from '../support/forms';
+import { fillField, pressButton } from '../support/userActions';
 import { renderApp } from '../support/renderApp';
 
 async function openConnection(pois = []) {

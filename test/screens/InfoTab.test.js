@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { setRole } from '../../store/role';
 import { createFakeServices } from '../fakes/services';
 import { buildId, buildPoi, buildWorkspace } from '../support/builders';
-import { pressButton } from '../support/forms';
+import { pressButton } from '../support/userActions';
 import { renderApp } from '../support/renderApp';
 
 const PAGE_URL = 'http://localhost/page';

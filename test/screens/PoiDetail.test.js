@@ -5,6 +5,7 @@ import { createFakeGateway } from '../fakes/readItems';
 import { createFakeServices } from '../fakes/services';
 import { buildConnection, buildDataPoint, buildPoi, buildWorkspace } from '../support/builders';
 import { renderApp } from '../support/renderApp';
+import { advanceTime } from '../support/userActions';
 
 const units = buildDataPoint({ address: 'units', alarmHigh: 2000 });
 const balance = buildDataPoint({ address: 'balance', label: 'Balance' });
@@ -15,8 +16,6 @@ const charts = ['trend', 'bar', 'pie'].map((kind) => ({
   pointIds: [units.id, balance.id],
 }));
 const poi = buildPoi({ dataPoints: [units, balance], charts });
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function openPoiDetail({ actions } = {}) {
   const gateway = createFakeGateway({ units: 1482, balance: -5 });

@@ -5,7 +5,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { setRole } from '../../store/role';
 import { updateSettings } from '../../store/settings';
 import { buildDataPoint, buildId, buildPoi, buildWorkspace } from '../support/builders';
-import { fillField, pressButton } from '../support/forms';
+import { fillField, pressButton } from '../support/userActions';
 import { renderApp } from '../support/renderApp';
 
 const point = buildDataPoint({ alarmHigh: 2000 });

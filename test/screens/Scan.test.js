@@ -7,16 +7,15 @@ import { putWorkspace } from '../../store/workspaces';
 import { createFakeGateway } from '../fakes/readItems';
 import { WORKSPACE_ID, buildId, buildPoi, buildWorkspace } from '../support/builders';
 import {
-  advanceTime,
   boiler,
   decodeValues,
   demoPoi,
   demoWorkspace,
   filler,
-  pressButton,
   renderScan,
   scanValues,
 } from '../support/renderScan';
+import { advanceTime, pressButton } from '../support/userActions';
 
 const CREATE_LABEL = 'Create POI with this code';
 
@@ -214,7 +213,7 @@ describe('a poi: link', () => {
     await pressButton('Back');
     expect(screen).toHavePathname('/scan');
     act(() => router.navigate(buildUrl('BOILER-1')));
-    await advanceTime(0);
+    await advanceTime(100);
     expectOpenPoi(boiler);
   });
 });

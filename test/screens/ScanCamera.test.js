@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { advanceTime, pressButton, renderScan, scanValues } from '../support/renderScan';
+import { renderScan, scanValues } from '../support/renderScan';
+import { advanceTime, pressButton } from '../support/userActions';
 
 const queryCamera = () => screen.queryByTestId('scanner-camera', { includeHiddenElements: true });
 

@@ -1,8 +1,9 @@
 // Renders the app with fake scanning services, and shows codes to its camera.
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { BATCH_WINDOW_MS, createFakeScanningServices } from '../fakes/scanning';
 import { createFakeServices } from '../fakes/services';
 import { buildDataPoint, buildId, buildPoi, buildWorkspace } from './builders';
+import { advanceTime } from './userActions';
 import { renderApp } from './renderApp';
 
 export const filler = buildPoi({ dataPoints: [buildDataPoint()] });
@@ -14,10 +15,6 @@ export const demoWorkspace = buildWorkspace({
   isDemo: true,
   pois: [demoPoi],
 });
-
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /** Further options override services. */
 export async function renderScan({
@@ -34,6 +31,7 @@ export async function renderScan({
   });
   await renderApp({ url, services, workspace: buildWorkspace({ pois }), actions });
   await advanceTime(0);
+  await advanceTime(1);
   return services;
 }
 
@@ -43,10 +41,5 @@ export function decodeValues(...values) {
 
 export async function scanValues(...values) {
   decodeValues(...values);
-  await advanceTime(BATCH_WINDOW_MS);
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
+  await advanceTime(BATCH_WINDOW_MS + 1);
 }
