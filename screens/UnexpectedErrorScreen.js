@@ -1,4 +1,5 @@
-// The router's error boundary. The store lives above it, so a render error loses nothing saved.
+// Replaces a screen whose rendering threw. The store and the navigator live above it, so nothing
+// saved is lost and Browse is reachable.
 import { useEffect } from 'react';
 import { router } from 'expo-router';
 import { useDispatch } from 'react-redux';
@@ -6,16 +7,16 @@ import { FailurePage } from '../components/FailurePage';
 import { t } from '../locales';
 import { logDiagnostic } from '../store/diagnostics';
 
-export default function UnexpectedErrorScreen({ error, retry }) {
+export default function UnexpectedErrorScreen({ error, onLeave }) {
   const dispatch = useDispatch();
 
   useEffect(() => {
     dispatch(logDiagnostic('render', error.message));
   }, [dispatch, error]);
 
-  async function returnToBrowse() {
-    await retry();
-    router.replace('/');
+  function returnToBrowse() {
+    onLeave();
+    router.dismissTo('/');
   }
 
   return (
