@@ -11,7 +11,7 @@ export const TOUCH_TARGET = 48;
 export const SHORT_WINDOW_HEIGHT = 500;
 
 // Keeps lists and forms readable in landscape and on a mirrored TV.
-export const MAX_CONTENT_WIDTH = 760;
+const MAX_CONTENT_WIDTH = 760;
 
 // Content container style for the one scroll view or list of a screen.
 export const CONTENT_COLUMN = {

@@ -1,12 +1,12 @@
 // First launch: create a workspace, try the demo or import a file.
 import { useState } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { router } from 'expo-router';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import logo from '../assets/logo.png';
 import { Button, Card, Icon, Row, Text } from '../components/kit';
-import { CONTENT_COLUMN, GAP } from '../constants/layout';
+import { CONTENT_COLUMN, GAP, SHORT_WINDOW_HEIGHT } from '../constants/layout';
 import { t } from '../locales';
 import { selectDemoWorkspace } from '../store/selectors';
 import { updateSettings } from '../store/settings';
@@ -24,13 +24,14 @@ function ChoiceCard({ icon, label, description, onPress }) {
 export default function WorkspaceSetupScreen() {
   const dispatch = useDispatch();
   const hasDemo = useSelector(selectDemoWorkspace) !== null;
+  const { height } = useWindowDimensions();
   const [isCreating, setIsCreating] = useState(false);
 
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
-          <Image source={logo} style={styles.logo} aria-hidden />
+          {height >= SHORT_WINDOW_HEIGHT && <Image source={logo} style={styles.logo} aria-hidden />}
           <Text role="heading" variant="pageTitle">
             {t('common.appName')}
           </Text>

@@ -49,7 +49,7 @@ export function switchToFloor(pin) {
   };
 }
 
-async function verifyPin(services, record, pin) {
+async function attemptUnlock(services, record, pin) {
   const now = services.clock.getWallTime();
   if (now < record.lockedUntil) return { isAccepted: false, lockedUntil: record.lockedUntil };
 
@@ -67,7 +67,7 @@ export function switchToConfigurator(pin) {
     // A restore to another phone can bring the role without the secure store. No PIN exists then,
     // and refusing would lock the workspace for good.
     const result = record
-      ? await verifyPin(services, record, pin)
+      ? await attemptUnlock(services, record, pin)
       : { isAccepted: true, lockedUntil: 0 };
     if (result.isAccepted) await dispatch(saveRole('configurator'));
     return result;

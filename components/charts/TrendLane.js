@@ -8,24 +8,25 @@ import { t } from '../../locales';
 import { buildTrendPath, createValueScale, listLimits } from '../../utils/trendGeometry';
 import { AXIS_TEXT, formatTicks } from './axis';
 
-const TICK_COUNT = 3;
+const TICK_SPACING = 50;
 const HEADING_HEIGHT = 28;
 const BOTTOM_PADDING = 8;
 const BOOLEAN_LANE_HEIGHT = 58;
 
 /** Stacks `groups` from the top, and gives each its scale and tick labels. */
 export function layOutLanes(groups, laneHeight) {
+  const tickCount = Math.floor(laneHeight / TICK_SPACING);
   let top = 0;
   return groups.map((group) => {
     const bottom = top + (group.isBoolean ? BOOLEAN_LANE_HEIGHT : laneHeight);
     const range = [bottom - BOTTOM_PADDING, top + HEADING_HEIGHT];
     const scale = group.isBoolean
       ? scaleLinear([0, 1], range)
-      : createValueScale(group.seriesList, range, TICK_COUNT);
-    const ticks = group.isBoolean ? [0, 1] : scale.ticks(TICK_COUNT);
+      : createValueScale(group.seriesList, range, tickCount);
+    const ticks = group.isBoolean ? [0, 1] : scale.ticks(tickCount);
     const labels = group.isBoolean
       ? [t('values.false'), t('values.true')]
-      : formatTicks(scale, TICK_COUNT);
+      : formatTicks(scale, tickCount);
     const lane = { ...group, top, bottom, scale, labels, tickPositions: ticks.map(scale) };
     top = bottom;
     return lane;

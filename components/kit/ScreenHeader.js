@@ -81,7 +81,7 @@ const useStyles = createThemedStyles(() => ({
     paddingTop: 12,
     paddingBottom: 0,
   },
-  tabTitles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  tabTitles: { flex: 1, minHeight: TOUCH_TARGET },
   stackHeader: { flexDirection: 'row', alignItems: 'center', padding: 4 },
   stackTitles: { flexShrink: 1 },
   leading: { flexGrow: 1 },

@@ -47,7 +47,9 @@ function ToastCard({ title, message, tone = 'primary', actionLabel, onAction }) 
           )}
         </View>
       </View>
-      {onAction && <Button label={actionLabel} variant="secondary" onPress={runAction} />}
+      {onAction && (
+        <Button label={actionLabel} variant="secondary" onPress={runAction} style={styles.action} />
+      )}
     </View>
   );
 }
@@ -73,6 +75,9 @@ const useStyles = createThemedStyles((colors) => ({
   card: {
     width: '92%',
     maxWidth: 480,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
     gap: GAP,
     padding: 12,
     borderWidth: 1,
@@ -81,6 +86,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: '0px 4px 12px rgba(0, 0, 0, 0.2)',
   },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  // A short action trails the text, and a long one wraps onto a row of its own.
+  summary: { flexGrow: 100, flexBasis: 200, flexDirection: 'row', alignItems: 'center', gap: GAP },
+  action: { flexGrow: 1, maxWidth: '100%' },
   texts: { flex: 1, gap: 2 },
 }));

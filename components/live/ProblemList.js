@@ -20,6 +20,7 @@ function groupByDescription(problems) {
 export function ProblemList({ onEnterKey }) {
   const session = useSession();
   const problems = useSnapshot((snapshot) => snapshot.problems);
+  const isRetrying = useSnapshot(session.hasPendingRead);
   if (problems.length === 0) return null;
 
   return (
@@ -35,7 +36,7 @@ export function ProblemList({ onEnterKey }) {
                 ? t('readProblems.withConnection', { connection: names, problem: description })
                 : description
             }
-            actionLabel={t('common.retry')}
+            actionLabel={t(isRetrying ? 'poiDetail.retrying' : 'common.retry')}
             onAction={session.readAllNow}
             secondActionLabel={t('poiDetail.enterKey')}
             onSecondAction={code === 'AUTH' && onEnterKey && (() => onEnterKey(connection))}

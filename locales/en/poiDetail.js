@@ -2,8 +2,7 @@ export default {
   poiDetail: {
     dataTab: 'Data',
     infoTab: 'Info',
-    record: 'Record',
-    snapshot: 'Snapshot',
+    retrying: 'Trying…',
     notFoundTitle: 'This POI is not in the open workspace',
     notFound: 'It may have been deleted, or belong to another workspace.',
     noPoints: 'No data points yet',

@@ -45,7 +45,7 @@ export default function RecorderOverlay({ cameraRef }) {
           <CameraInset
             cameraRef={cameraRef}
             hasFlipButton={!tools.isPenOn && !snapshot.isBusy}
-            onError={tools.handleCameraError}
+            onError={tools.reportCameraError}
           />
         </View>
       )}

@@ -17,7 +17,7 @@ export function useTools() {
   const [tools, setTools] = useState(INITIAL_STATE);
   const update = (changes) => setTools((current) => ({ ...current, ...changes }));
 
-  function handleCameraError(error) {
+  function reportCameraError(error) {
     update({
       isCameraOn: false,
       errorMessage: dispatch(reportCaptureError(error, 'cameraFailed')),
@@ -35,8 +35,8 @@ export function useTools() {
 
   function toggleCamera() {
     if (tools.isCameraOn) update({ isCameraOn: false });
-    else switchCameraOn().catch(handleCameraError);
+    else switchCameraOn().catch(reportCameraError);
   }
 
-  return { ...tools, update, toggleCamera, handleCameraError, close: () => update(CLOSED_STATE) };
+  return { ...tools, update, toggleCamera, reportCameraError, close: () => update(CLOSED_STATE) };
 }

@@ -1,15 +1,16 @@
 // Plays a recording or shows a snapshot.
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { Image } from 'expo-image';
 import { Banner } from '../../components/kit';
 import { RADII } from '../../constants/layout';
-import { MEDIA_BACKGROUND_COLOR } from '../../constants/recording';
 import { useServices } from '../../contexts/ServicesContext';
+import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useFileUri } from '../../hooks/useFileUri';
 import { t } from '../../locales';
 
 /** `heightRatio` is its height as a fraction of the window's. */
 export default function CaptureMedia({ capture, heightRatio }) {
+  const styles = useStyles();
   const { VideoPlayer } = useServices();
   const { height } = useWindowDimensions();
   const { uri, isMissing } = useFileUri(capture.localPath);
@@ -31,11 +32,11 @@ export default function CaptureMedia({ capture, heightRatio }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   frame: {
     overflow: 'hidden',
     borderRadius: RADII.control,
-    backgroundColor: MEDIA_BACKGROUND_COLOR,
+    backgroundColor: colors.border,
   },
   media: { width: '100%', height: '100%' },
-});
+}));

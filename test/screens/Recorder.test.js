@@ -6,12 +6,13 @@ import { buildPoi, buildWorkspace } from '../support/builders';
 import { listCapturePaths } from '../support/captures';
 import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
+import { advanceTime } from '../support/userActions';
 
 const poi = buildPoi();
 const otherPoi = buildPoi({ name: 'Capper', codeValue: 'CAPPER' });
 let services;
 
-const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+const advanceSeconds = (seconds) => advanceTime(seconds * 1000);
 const listVideoPaths = () =>
   listCapturePaths(services.files).filter((path) => path.endsWith('.mp4'));
 
