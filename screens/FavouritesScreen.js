@@ -2,7 +2,7 @@
 import { useCallback } from 'react';
 import { router } from 'expo-router';
 import { useDispatch, useSelector } from 'react-redux';
-import { SortablePoiList } from '../components/gestures';
+import { SortablePoiList } from '../components/favourites/SortablePoiList';
 import { Button, EmptyState, Screen } from '../components/kit';
 import { useOpenPoi } from '../hooks/useOpenPoi';
 import { t } from '../locales';

@@ -5,7 +5,7 @@ import { CARD_SHADOW, TOUCH_TARGET } from '../../constants/layout';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { t } from '../../locales';
 import { IconButton, Touchable } from '../kit';
-import { PenColorDialog } from '../gestures';
+import { PenColorDialog } from './PenColorDialog';
 
 export function PenToolbar({ color, hasStrokes, onColorChange, onUndo, onClear }) {
   const styles = useStyles();

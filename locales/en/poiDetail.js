@@ -24,7 +24,7 @@ export default {
     UNREACHABLE: 'The gateway cannot be reached. Check that you are on the plant network.',
     SLOW: 'The gateway is slow to answer. Try where the signal is stronger.',
     AUTH: 'The gateway refused the key. A configurator can enter it in Connections.',
-    TIMEOUT: 'The gateway answers, but its data source is down. Check that server.',
+    TIMEOUT: 'The data source is down. Check its server.',
     NOT_FOUND: 'The gateway does not know this address. Check it for typing mistakes.',
     INVALID_RESPONSE:
       'The answer is not from a gateway. Check for a Wi-Fi sign-in page, or a wrong base URL.',

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsFocused, useNavigation } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CameraInset } from '../../components/recorder/CameraInset';
-import { PenSurface } from '../../components/gestures';
+import { PenSurface } from '../../components/recorder/PenSurface';
 import { PenToolbar } from '../../components/recorder/PenToolbar';
 import { Strokes } from '../../components/recorder/Strokes';
 import { DEFAULT_PEN_COLOR } from '../../constants/recording';

@@ -87,7 +87,8 @@ test('a refused key is explained, and reading resumes with the right one', async
   await openPoi(page, 'Filler 2');
   await expect(page.getByText(/refused the key/)).toBeVisible();
 
-  await getButton(page, 'Enter key').click();
+  // The toast that follows an import may still offer the same action.
+  await getButton(page, 'Enter key').first().click();
   await page.getByRole('button', { name: CONNECTION_NAME }).click();
   await page.getByLabel('Gateway key', { exact: true }).fill(plant.key);
   await getButton(page, 'Save').click();

@@ -55,4 +55,5 @@ export async function enterGatewayKey(page, connectionName, key) {
 /** Starts on Browse or Favourites. */
 export async function openPoi(page, name) {
   await page.getByRole('button', { name: `${name}, ` }).click();
+  await page.waitForURL(/\/poi\//);
 }
