@@ -1,6 +1,6 @@
 export { buildOptions } from './buildOptions';
 export { CheckboxRow } from './CheckboxRow';
-export { FieldMessage } from './FieldMessage';
+export { FieldMessage } from '../kit/FieldMessage';
 export { FieldRow } from './FieldRow';
 export { FormPicker } from './FormPicker';
 export { FormScrollView, useFormField } from './FormScrollView';

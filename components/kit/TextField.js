@@ -3,9 +3,10 @@ import { TextInput, View } from 'react-native';
 import { TEXT_VARIANTS } from '../../constants/fonts';
 import { RADII, TOUCH_TARGET } from '../../constants/layout';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
+import { FieldMessage } from './FieldMessage';
 import { Text } from './Text';
 
-export function TextField({ label, hint, error, style, inputStyle, ...inputProps }) {
+export function TextField({ label, hint, error, style, ...inputProps }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   return (
@@ -16,23 +17,10 @@ export function TextField({ label, hint, error, style, inputStyle, ...inputProps
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.faint}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          error && styles.invalid,
-          inputStyle,
-        ]}
+        style={[styles.input, inputProps.multiline && styles.multiline, error && styles.invalid]}
         {...inputProps}
       />
-      {Boolean(error || hint) && (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          color={error ? 'danger' : 'supporting'}
-        >
-          {error || hint}
-        </Text>
-      )}
+      {Boolean(error || hint) && <FieldMessage error={error} hint={hint} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
-// The error or hint of a field that is not a text input.
-import { Text } from '../kit';
+// The error or hint under a field.
+import { Text } from './Text';
 
 export function FieldMessage({ error, hint, ref }) {
   const errorProps = error && { role: 'alert', color: 'danger' };
