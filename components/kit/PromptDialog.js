@@ -1,4 +1,5 @@
-// Asks for one name. Render it only while it is open; `onSubmit` receives the trimmed text.
+// Asks for one value, by default a name. Render it only while it is open; `onSubmit` receives what
+// `schema` makes of the trimmed text.
 import { useState } from 'react';
 import { t } from '../../locales';
 import { nameSchema } from '../../utils/schema';
@@ -7,18 +8,18 @@ import { TextField } from './TextField';
 
 export function PromptDialog({
   title,
-  label,
-  placeholder,
+  schema = nameSchema,
   initialValue = '',
   submitLabel,
   onSubmit,
   onCancel,
+  ...fieldProps
 }) {
   const [text, setText] = useState(initialValue);
   const [error, setError] = useState();
 
   function submitText() {
-    const result = nameSchema.safeParse(text);
+    const result = schema.safeParse(text.trim());
     if (result.success) onSubmit(result.data);
     else setError(result.error.issues[0].message);
   }
@@ -31,8 +32,7 @@ export function PromptDialog({
     <Dialog title={title} actions={actions} onClose={onCancel}>
       <TextField
         autoFocus
-        label={label}
-        placeholder={placeholder}
+        {...fieldProps}
         value={text}
         error={error}
         enterKeyHint="done"
