@@ -33,6 +33,11 @@ export function loadGatewayKey(connection) {
   };
 }
 
+/** Like loadGatewayKey, but a key that cannot be read counts as none: both must be entered again. */
+export function loadKeyIfReadable(connection) {
+  return (dispatch) => dispatch(loadGatewayKey(connection)).catch(() => undefined);
+}
+
 /** Stores `key` for `connection`; an undefined `key` removes the stored one. */
 export function saveGatewayKey(connection, key) {
   return async (dispatch, getState, { secrets }) => {

@@ -2,14 +2,9 @@
 import { describeReadError } from '../utils/readProblems';
 import { setConnectionStatus } from './connectionStatus';
 import { logDiagnostic } from './diagnostics';
-import { loadGatewayKey } from './gatewayKeys';
+import { loadKeyIfReadable } from './gatewayKeys';
 import { selectActiveWorkspace } from './selectors';
 import { selectSettings } from './settings';
-
-// An unreadable key is treated as none: the gateway's AUTH error then asks for it again.
-function loadKeyIfReadable(connection) {
-  return (dispatch) => dispatch(loadGatewayKey(connection)).catch(() => undefined);
-}
 
 export function preloadGatewayKeys(connections) {
   return (dispatch) => {

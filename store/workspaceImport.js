@@ -3,7 +3,7 @@ import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '../constants/workspaceFile';
 import { t } from '../locales';
 import { WorkspaceFileError } from '../utils/workspaceFile/WorkspaceFileError';
 import { parseWorkspaceFile } from '../utils/workspaceFile/parseFile';
-import { buildSecretRef, loadGatewayKey } from './gatewayKeys';
+import { buildSecretRef, loadKeyIfReadable } from './gatewayKeys';
 import { flushState } from './saveStatus';
 import { selectConnections, selectDemoWorkspace, selectWorkspaces } from './selectors';
 import { openWorkspace } from './settings';
@@ -53,9 +53,9 @@ export function importWorkspace(workspace) {
 /** Resolves with whether a connection of the open workspace has no key that can be read. */
 export function checkForMissingKeys() {
   return async (dispatch, getState) => {
-    const results = await Promise.allSettled(
-      selectConnections(getState()).map((connection) => dispatch(loadGatewayKey(connection))),
+    const keys = await Promise.all(
+      selectConnections(getState()).map((connection) => dispatch(loadKeyIfReadable(connection))),
     );
-    return results.some((result) => result.value === undefined);
+    return keys.includes(undefined);
   };
 }

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { CheckboxRow, FormTextField, SECRET_INPUT } from '../../components/form';
 import { Banner } from '../../components/kit';
 import { t } from '../../locales';
-import { loadGatewayKey } from '../../store/gatewayKeys';
+import { loadKeyIfReadable } from '../../store/gatewayKeys';
 import { connectionSchema } from '../../utils/schema';
 import { getOrigin } from '../../utils/urls';
 
@@ -14,11 +14,7 @@ function useHasStoredKey(connection) {
   const [hasStoredKey, setHasStoredKey] = useState(false);
   useEffect(() => {
     if (!connection) return;
-    // A key that the secure store cannot read has to be entered again, like an absent one.
-    dispatch(loadGatewayKey(connection)).then(
-      (key) => setHasStoredKey(key !== undefined),
-      () => setHasStoredKey(false),
-    );
+    dispatch(loadKeyIfReadable(connection)).then((key) => setHasStoredKey(key !== undefined));
   }, [connection, dispatch]);
   return hasStoredKey;
 }
