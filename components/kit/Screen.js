@@ -7,8 +7,7 @@ import { StackHeader, TabHeader } from './ScreenHeader';
 
 /**
  * `isTab` selects the large header. Pass `isScrollable={false}` when `children` is a list or an
- * EmptyState. `footer` stays above the keyboard. `title`, `subtitle`, `actions` and `onBack` go
- * to the header.
+ * EmptyState. `footer` stays above the keyboard. `title`, `subtitle` and `actions` go to the header.
  */
 export function Screen({ isTab, isScrollable = true, footer, children, ...headerProps }) {
   const styles = useStyles();

@@ -30,12 +30,12 @@ export function TabHeader({ title, subtitle, actions }) {
   );
 }
 
-export function StackHeader({ title, subtitle, actions, onBack = goBack }) {
+export function StackHeader({ title, subtitle, actions }) {
   const styles = useStyles();
   return (
     <View style={styles.stackHeader}>
       <View style={styles.leading}>
-        <IconButton icon="chevron-back" label={t('common.back')} color="text" onPress={onBack} />
+        <IconButton icon="chevron-back" label={t('common.back')} color="text" onPress={goBack} />
       </View>
       <View style={styles.stackTitles}>
         <Titles variant="header" title={title} subtitle={subtitle} style={styles.centered} />

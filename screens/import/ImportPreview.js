@@ -93,7 +93,7 @@ function PlanActions({ plan, pendingWorkspace, onImport }) {
   );
 }
 
-export default function ImportPreview({ fileWorkspace, onChooseFile, onBack }) {
+export default function ImportPreview({ fileWorkspace, onChooseFile }) {
   const dispatch = useDispatch();
   const [destination, setDestination] = useState('new');
   const [{ pendingWorkspace, hasSaveFailed }, setSaveStatus] = useState({});
@@ -138,7 +138,7 @@ export default function ImportPreview({ fileWorkspace, onChooseFile, onBack }) {
     </>
   );
   return (
-    <Screen title={t('import.title')} footer={footer} onBack={onBack}>
+    <Screen title={t('import.title')} footer={footer}>
       <FileSummary fileWorkspace={fileWorkspace} />
       {editableWorkspace && !sameIdWorkspace && (
         <DestinationChoice
